@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const errorResponseSchema = z.object({ message: z.string() });
