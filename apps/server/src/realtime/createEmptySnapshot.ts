@@ -1,0 +1,13 @@
+import type { RealtimeSnapshot } from './RealtimeSnapshot';
+
+export function createEmptySnapshot(nowMs: number): RealtimeSnapshot {
+  return {
+    createdAtMs: nowMs,
+    feedStates: {},
+    predictionsByRunKey: new Map(),
+    cancellationsByRunKey: new Map(),
+    platformsByStationId: new Map(),
+    vehiclesByRunKey: new Map(),
+    alerts: [],
+  };
+}

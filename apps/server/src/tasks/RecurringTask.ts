@@ -1,0 +1,71 @@
+import { getRetryDelayMs } from '@departure-tracker/domain';
+import type { Logger } from 'pino';
+
+interface RecurringTaskOptions {
+  /** Identifies the task in log lines. */
+  name: string;
+  /** The time from the end of a successful run to the start of the next. */
+  intervalMs: number;
+  logger: Logger;
+  /** `signal` aborts when the task is stopped. */
+  runTask: (signal: AbortSignal) => Promise<void>;
+}
+
+/** Repeats a background job. Runs never overlap; a failed run is logged and retried with backoff. */
+export class RecurringTask {
+  private readonly abortController = new AbortController();
+  private lastRun: Promise<void> = Promise.resolve();
+  private isRunQueued = false;
+  private timer: NodeJS.Timeout | undefined;
+  private failureCount = 0;
+
+  constructor(private readonly options: RecurringTaskOptions) {}
+
+  /**
+   * Runs the task as soon as any current run ends, and repeats it from then on. Resolves when that
+   * run ends, and never rejects. Calls made before it starts share the one run.
+   */
+  runNow(): Promise<void> {
+    if (!this.isRunQueued) {
+      this.isRunQueued = true;
+      this.lastRun = this.lastRun.then(() => this.runAndReschedule());
+    }
+    return this.lastRun;
+  }
+
+  /** Aborts the current run and resolves when it has ended. */
+  async stop(): Promise<void> {
+    this.abortController.abort();
+    await this.lastRun;
+    clearTimeout(this.timer);
+  }
+
+  private isStopped(): boolean {
+    return this.abortController.signal.aborted;
+  }
+
+  private async runAndReschedule(): Promise<void> {
+    const { name, intervalMs, logger, runTask } = this.options;
+    this.isRunQueued = false;
+    clearTimeout(this.timer);
+    if (this.isStopped()) {
+      return;
+    }
+    try {
+      await runTask(this.abortController.signal);
+      this.failureCount = 0;
+      this.scheduleRun(intervalMs);
+    } catch (error) {
+      if (!this.isStopped()) {
+        this.failureCount += 1;
+        const retryDelayMs = getRetryDelayMs(this.failureCount);
+        logger.error({ err: error, retryDelayMs }, `${name} failed`);
+        this.scheduleRun(retryDelayMs);
+      }
+    }
+  }
+
+  private scheduleRun(delayMs: number): void {
+    this.timer = setTimeout(() => void this.runNow(), delayMs);
+  }
+}

@@ -1,0 +1,5 @@
+import type { Instant } from '@departure-tracker/domain';
+
+export function formatInstant(epochMs: number): Instant {
+  return new Date(epochMs).toISOString();
+}

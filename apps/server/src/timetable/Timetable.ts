@@ -1,0 +1,55 @@
+import type { CalendarDate, Line, Station } from '@departure-tracker/domain';
+
+/** One row of stop_times.txt. Offsets count from `Trip.startSeconds`. */
+export interface PatternStop {
+  stopId: string;
+  stopSequence: number;
+  arrivalOffsetSeconds: number;
+  departureOffsetSeconds: number;
+}
+
+/** One visit to a station. Consecutive stops inside a station make one call. */
+export interface Call {
+  stationId: string;
+  /** The stop's label where it differs from the station's name, such as "Bus terminal". */
+  stopName: string | null;
+  /** The timetable's `platform_code`. */
+  platform: string | null;
+  /** Index in `StopPattern.patternStops` of the stop that gives this call its times. */
+  patternStopIndex: number;
+  arrivalOffsetSeconds: number;
+  departureOffsetSeconds: number;
+  /** False at the last call and where `pickup_type` is 1. */
+  canBoard: boolean;
+  /** False at the first call and where `drop_off_type` is 1. */
+  canAlight: boolean;
+}
+
+/** Shared by every trip with the same stops and running times. */
+export interface StopPattern {
+  patternStops: readonly PatternStop[];
+  calls: readonly Call[];
+}
+
+export interface Trip {
+  id: string;
+  tripNumber: string;
+  line: Line;
+  branch: string | null;
+  headsign: string;
+  blockId: string | null;
+  /** Seconds from the start of the service date. */
+  startSeconds: number;
+  pattern: StopPattern;
+}
+
+/** One parsed GTFS archive. Immutable. */
+export interface Timetable {
+  /** A hash of the archive. */
+  version: string;
+  timeZone: string;
+  firstServiceDate: CalendarDate;
+  lastServiceDate: CalendarDate;
+  stations: readonly Station[];
+  lines: readonly Line[];
+}
