@@ -13,14 +13,18 @@ export interface PushMessage {
 
 export type PushResult =
   | { outcome: 'delivered' }
-  /** The token is dead, unless it was registered again after `unregisteredAtMs`. */
+  /** The token is invalid, unless it was registered again after `unregisteredAtMs`. */
   | { outcome: 'unregistered'; unregisteredAtMs?: number }
   | { outcome: 'rejected'; reason: string }
   | { outcome: 'temporaryFailure'; reason: string; retryAfterMs?: number };
 
 /** Delivers to one platform's push service. */
 export interface PushSender {
-  sendPush: (message: PushMessage) => Promise<PushResult>;
+  /**
+   * Resolves to the service's answer. Rejects when there is none: the connection failed, or
+   * `signal` aborted. Neither a `reason` nor an error contains the push token.
+   */
+  sendPush: (message: PushMessage, signal: AbortSignal) => Promise<PushResult>;
   /** Releases open connections. */
   close: () => void;
 }
