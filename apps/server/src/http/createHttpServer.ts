@@ -1,0 +1,61 @@
+import { maxHeaderSize } from 'node:http';
+
+import { MINUTE_MS, SECOND_MS } from '@departure-tracker/domain';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { fastify, type FastifyBaseLogger, LogController } from 'fastify';
+import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
+
+import { describeIssues } from './describeIssues';
+import { handleError } from './handleError';
+import { HttpError } from './HttpError';
+import type { HttpServer } from './HttpServer';
+
+const MAX_BODY_BYTES = 64 * 1024;
+/** An open app sends up to 10 requests a minute, and a carrier puts many behind one address. */
+const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
+
+export interface HttpServerOptions {
+  logger: FastifyBaseLogger;
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustProxy?: string;
+  /** Per client address. */
+  rateLimitPerMinute?: number;
+}
+
+/** Creates a server with validation, limits, logging and `/openapi.json`, ready for routes. */
+export async function createHttpServer(options: HttpServerOptions): Promise<HttpServer> {
+  const { logger, trustProxy, rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE } = options;
+  const server = fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 15 * SECOND_MS,
+    connectionTimeout: 30 * SECOND_MS,
+    // The schemas limit each parameter, with a 400 that names it.
+    routerOptions: { maxParamLength: maxHeaderSize },
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler<ZodType>(({ schema, httpPart = 'request' }) => (input) => {
+    const { data, error } = schema.safeParse(input, { reportInput: true });
+    return error ? { error: new HttpError(400, describeIssues(error, httpPart)) } : { value: data };
+  });
+  // Response schemas give types and OpenAPI only: validation would cost more than the query.
+  server.setSerializerCompiler(() => JSON.stringify);
+  server.setErrorHandler(handleError);
+
+  await server.register(helmet);
+  await server.register(rateLimit, { max: rateLimitPerMinute, timeWindow: MINUTE_MS });
+  await server.register(compress, { globalDecompression: false });
+  await server.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Departure Tracker', version: '1.0.0' } },
+    transform: jsonSchemaTransform,
+  });
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  return server;
+}
