@@ -16,7 +16,7 @@ export interface TimetableDownload {
 export interface FeedRequest {
   schedule: Schedule;
   nowMs: number;
-  /** Aborts on timeout and on shutdown. */
+  /** Aborts on shutdown. */
   signal: AbortSignal;
 }
 

@@ -58,7 +58,7 @@ export interface AlertSelector {
 }
 
 export interface AlertUpdate extends Pick<Alert, 'id' | 'header' | 'body' | 'severity'> {
-  /** The id of the alert that this one replaces. */
+  /** The id of the alert that this one replaces. In one batch, a parent precedes its updates. */
   parentId?: string;
   /** At least one. */
   activePeriods: { startMs: number; endMs: number | null }[];

@@ -1,0 +1,8 @@
+import { SECOND_MS } from '@departure-tracker/domain';
+
+import type { ScheduledRun } from '../timetable/Schedule';
+
+/** Returns the scheduled arrival at the last call. */
+export function getRunEndMs({ startMs, trip }: ScheduledRun): number {
+  return startMs + (trip.pattern.calls.at(-1)?.arrivalOffsetSeconds ?? 0) * SECOND_MS;
+}
