@@ -7,6 +7,7 @@ export * from './api/network';
 export * from './api/nextRuns';
 export * from './api/trips';
 export * from './api/vehicles';
+export * from './api/weather';
 export * from './records/alert';
 export * from './records/arrivalSubscription';
 export * from './records/favourite';

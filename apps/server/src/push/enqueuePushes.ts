@@ -17,18 +17,18 @@ export async function enqueuePushes(
 ): Promise<void> {
   // One array per column, because a statement takes at most 65,535 parameters.
   await sql`
-    INSERT INTO push_outbox
+    insert into push_outbox
       (install_id, platform, collapse_id, content, expires_at, drop_at, next_attempt_at)
-    SELECT
+    select
       install_id, push_platform, collapse_id, content, expires_at, expires_at, ${new Date(nowMs)}
-    FROM unnest(
+    from unnest(
       ${pushes.map((push) => push.installId)}::uuid[],
       ${pushes.map((push) => push.collapseId)}::text[],
-      ${pushes.map(({ title, body, data }) => JSON.stringify({ title, body, data }))}::json[],
+      ${pushes.map(({ title, body, data }) => json.stringify({ title, body, data }))}::json[],
       ${pushes.map((push) => formatInstant(push.expiresAtMs))}::timestamptz[]
-    ) WITH ORDINALITY AS push (install_id, collapse_id, content, expires_at, push_index)
-    JOIN installations USING (install_id)
-    WHERE push_token IS NOT NULL AND push_platform IS NOT NULL
-    ORDER BY push_index
+    ) with ordinality as push (install_id, collapse_id, content, expires_at, push_index)
+    join installations using (install_id)
+    where push_token is not null and push_platform is not null
+    order by push_index
   `.execute(transaction);
 }

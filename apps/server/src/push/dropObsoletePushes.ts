@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+
+import type { PushDeliveryContext } from './PushDeliveryContext';
+
+interface DroppedPush {
+  installId: string;
+  collapseId: string;
+  failureCount: number;
+  reason: string;
+}
+
+/**
+ * Deletes and logs the pushes that must no longer be sent. A superseded push is one that would
+ * replace a newer push in the tray. A push that is being sent stays until its result is known.
+ */
+export async function dropObsoletePushes(context: PushDeliveryContext): Promise<void> {
+  const { database, platform, clock, logger } = context;
+  const now = new Date(clock.getNowMs());
+  const { rows } = await sql<DroppedPush>`
+    with obsolete as (
+      select id from push_outbox as push
+      where platform = ${platform}
+        and (claimed_until is null or claimed_until <= ${now})
+        and (drop_at <= ${now} or exists (
+          select from push_outbox
+          where install_id = push.install_id and collapse_id = push.collapse_id and id > push.id
+        ))
+      for update skip locked
+    )
+    delete from push_outbox where id = any (array(select id from obsolete))
+    returning install_id, collapse_id, failure_count, case
+      when expires_at <= ${now} then 'expired'
+      when drop_at <= ${now} then 'retry period ended'
+      else 'superseded'
+    end as reason
+  `.execute(database);
+  for (const droppedPush of rows) {
+    logger.warn({ platform, ...droppedPush }, 'Push dropped');
+  }
+}

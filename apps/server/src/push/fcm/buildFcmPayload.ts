@@ -1,0 +1,25 @@
+import { DAY_MS, SECOND_MS } from '@departure-tracker/domain';
+
+import type { PushMessage } from '../PushSender';
+import { truncatePushText } from '../truncatePushText';
+
+/** FCM refuses a longer or negative time to live. */
+const MAX_TTL_MS = 28 * DAY_MS;
+
+export function buildFcmPayload(message: PushMessage, nowMs: number): string {
+  const ttlMs = Math.min(Math.max(message.expiresAtMs - nowMs, 0), MAX_TTL_MS);
+  return JSON.stringify({
+    message: {
+      token: message.to,
+      notification: truncatePushText(message),
+      data: message.data,
+      android: {
+        priority: 'HIGH',
+        ttl: `${Math.floor(ttlMs / SECOND_MS)}s`,
+        // The app creates one channel for each kind. `tag` replaces a notification in the tray;
+        // notification messages ignore `collapse_key`.
+        notification: { channel_id: message.data.kind, tag: message.collapseId },
+      },
+    },
+  });
+}
