@@ -24,7 +24,7 @@ export async function enqueuePushes(
     from unnest(
       ${pushes.map((push) => push.installId)}::uuid[],
       ${pushes.map((push) => push.collapseId)}::text[],
-      ${pushes.map(({ title, body, data }) => json.stringify({ title, body, data }))}::json[],
+      ${pushes.map(({ title, body, data }) => JSON.stringify({ title, body, data }))}::json[],
       ${pushes.map((push) => formatInstant(push.expiresAtMs))}::timestamptz[]
     ) with ordinality as push (install_id, collapse_id, content, expires_at, push_index)
     join installations using (install_id)
