@@ -1,0 +1,15 @@
+import { parseServiceTime } from '@departure-tracker/domain';
+
+import type { ScheduledJourney } from '../journeys/ScheduledJourney';
+import { getCall } from '../runs/scheduledCalls';
+
+/** Returns the scheduled departure in seconds from the start of the journey's service date. */
+export function getDepartureSeconds({ legs }: ScheduledJourney): number {
+  const [{ run, boardingIndex }] = legs;
+  return run.trip.startSeconds + getCall(run, boardingIndex).departureOffsetSeconds;
+}
+
+/** Returns how many minutes after a favourite's `schedDepTime` the journey is scheduled to leave. */
+export function getShiftMin(journey: ScheduledJourney, schedDepTime: string): number {
+  return Math.floor((getDepartureSeconds(journey) - parseServiceTime(schedDepTime)) / 60);
+}

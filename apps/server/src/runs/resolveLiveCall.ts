@@ -1,0 +1,61 @@
+import { SECOND_MS } from '@departure-tracker/domain';
+
+import type { Call } from '../timetable/Timetable';
+import type { LiveRun } from './resolveLiveRun';
+import { getCall, getScheduledArrivalMs, getScheduledDepartureMs } from './scheduledCalls';
+
+/** One call of a live run, in numbers. Queries filter on these, and format only what they return. */
+export interface LiveCall {
+  liveRun: LiveRun;
+  callIndex: number;
+  call: Call;
+  /** Both delays are null without a prediction or an estimate, and negative when early. */
+  arrivalDelaySeconds: number | null;
+  departureDelaySeconds: number | null;
+  /** Both times are predicted where there is a prediction, else scheduled. */
+  arrivalMs: number;
+  departureMs: number;
+  isSkipped: boolean;
+  isArrivalObserved: boolean;
+  /** The arrival time has passed, and the run is not held at an earlier call. */
+  isReached: boolean;
+  /** The departure time has passed, and the run is not held at this call or an earlier one. */
+  hasDeparted: boolean;
+}
+
+export function resolveLiveCall(liveRun: LiveRun, callIndex: number): LiveCall {
+  const { run, nowMs, isCancelled, estimatedDelaySeconds, heldCallIndex } = liveRun;
+  const call = getCall(run, callIndex);
+  const feedPrediction = liveRun.prediction?.calls[callIndex];
+  const isArrivalObserved = feedPrediction?.isArrivalObserved ?? false;
+  // A cancellation voids a run's predictions, but not the arrivals that preceded it.
+  const prediction = isCancelled && !isArrivalObserved ? undefined : feedPrediction;
+
+  const arrivalDelaySeconds = prediction?.arrivalDelaySeconds ?? estimatedDelaySeconds;
+  const departureDelaySeconds = prediction?.departureDelaySeconds ?? estimatedDelaySeconds;
+  const arrivalMs = getScheduledArrivalMs(run, callIndex) + (arrivalDelaySeconds ?? 0) * SECOND_MS;
+  const departureMs =
+    getScheduledDepartureMs(run, callIndex) + (departureDelaySeconds ?? 0) * SECOND_MS;
+  const isSkippedInFeeds =
+    prediction?.isSkipped === true ||
+    liveRun.cancellation?.skippedStationIds.includes(call.stationId) === true;
+
+  return {
+    liveRun,
+    callIndex,
+    call,
+    arrivalDelaySeconds,
+    departureDelaySeconds,
+    arrivalMs,
+    departureMs,
+    isSkipped: isSkippedInFeeds && !isCancelled,
+    isArrivalObserved,
+    isReached: nowMs >= arrivalMs && callIndex <= heldCallIndex,
+    hasDeparted: nowMs >= departureMs && callIndex < heldCallIndex,
+  };
+}
+
+/** Equals `departureMs`, except that a run held past that time leaves now at the earliest. */
+export function getEarliestDepartureMs({ liveRun, departureMs, hasDeparted }: LiveCall): number {
+  return hasDeparted ? departureMs : Math.max(departureMs, liveRun.nowMs);
+}
