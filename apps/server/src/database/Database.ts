@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 
 import type { InstallationTables } from '../installations/InstallationTables';
 import type { NotificationTables } from '../notifications/NotificationTables';
+import type { PunctualityTables } from '../punctuality/PunctualityTables';
 import type { PushTables } from '../push/PushTables';
 import type { SnapshotTables } from '../realtime/SnapshotTables';
 import type { TimetableTables } from '../timetable/TimetableTables';
@@ -12,6 +13,7 @@ export type Tables = TimetableTables &
   WeatherTables &
   InstallationTables &
   NotificationTables &
+  PunctualityTables &
   PushTables;
 
 /** Table and column names are camelCase here and snake_case in PostgreSQL. */

@@ -13,6 +13,7 @@ import { describeIssues } from './describeIssues';
 import { handleError } from './handleError';
 import { HttpError } from './HttpError';
 import type { HttpServer } from './HttpServer';
+import { logRequest } from './logRequest';
 
 const MAX_BODY_BYTES = 64 * 1024;
 /** An open app sends up to 10 requests a minute, and a carrier puts many behind one address. */
@@ -20,8 +21,8 @@ const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
 
 export interface HttpServerOptions {
   logger: FastifyBaseLogger;
-  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
-  trustProxy?: string;
+  /** The peers whose X-Forwarded-For is trusted: all, none, or a list of addresses and ranges. */
+  trustProxy?: boolean | string;
   /** Per client address. */
   rateLimitPerMinute?: number;
 }
@@ -48,6 +49,14 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
   // Response schemas give types and OpenAPI only: validation would cost more than the query.
   server.setSerializerCompiler(() => JSON.stringify);
   server.setErrorHandler(handleError);
+  server.addHook('onResponse', (request, reply, done) => {
+    logRequest(request, reply);
+    // `close` ends only the connections that are idle when it is called, and waits for the rest.
+    if (!server.server.listening) {
+      server.server.closeIdleConnections();
+    }
+    done();
+  });
 
   await server.register(helmet);
   await server.register(rateLimit, { max: rateLimitPerMinute, timeWindow: MINUTE_MS });

@@ -1,4 +1,4 @@
-import { errorCodes, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isDatabaseUnavailable } from '../database/isDatabaseUnavailable';
 import { HttpError } from './HttpError';
@@ -12,7 +12,7 @@ export function handleError(
   const { statusCode = 500, message } = error;
   if (statusCode < 500 || error instanceof HttpError) {
     reply.code(statusCode).send({ message });
-  } else if (isDatabaseUnavailable(error) || error instanceof errorCodes.FST_ERR_HANDLER_TIMEOUT) {
+  } else if (isDatabaseUnavailable(error)) {
     request.log.warn({ err: error }, 'Database unavailable');
     reply.code(503).send({ message: 'The database is unavailable; retry later' });
   } else {

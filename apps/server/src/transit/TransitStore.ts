@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 import { HttpError } from '../http/HttpError';
+import { alignSnapshot } from '../realtime/alignSnapshot';
 import { createEmptySnapshot } from '../realtime/createEmptySnapshot';
 import type { RealtimeSnapshot } from '../realtime/RealtimeSnapshot';
 import type { Clock } from '../time/Clock';
@@ -36,6 +37,7 @@ export class TransitStore extends EventEmitter<{ schedule: []; snapshot: [] }> {
   }
 
   setSchedule(schedule: Schedule): void {
+    this.snapshot = alignSnapshot(this.snapshot, schedule);
     this.schedule = schedule;
     this.emit('schedule');
   }
