@@ -98,7 +98,16 @@ function mergeAbsence(
   const wasDue = isObservable(arrivalMs, times.previousTimestampMs, times.nowMs);
   const isArrivalObserved = previous.isArrivalObserved || (wasDue && !previous.isSkipped);
   const hasPassed = isArrivalObserved || wasDue || arrivalMs <= times.timestampMs;
-  return hasPassed ? { ...previous, isArrivalObserved, isListed: false } : NO_PREDICTION;
+  if (!hasPassed) {
+    return NO_PREDICTION;
+  }
+
+  // After a long dwell time, the departure can still be well ahead.
+  const departureMs =
+    runStartMs + (call.departureOffsetSeconds + (previous.departureDelaySeconds ?? 0)) * SECOND_MS;
+  const isDepartureAhead = departureMs - times.timestampMs > OBSERVATION_WINDOW_MS;
+  const departureDelaySeconds = isDepartureAhead ? null : previous.departureDelaySeconds;
+  return { ...previous, departureDelaySeconds, isArrivalObserved, isListed: false };
 }
 
 function isObservable(arrivalMs: number, seenAtMs: number, nowMs: number): boolean {

@@ -104,3 +104,11 @@ function mergeCalls(
     ),
   );
 }
+
+function isImplausible(report: CallReport): boolean {
+  return (
+    'arrivalDelaySeconds' in report &&
+    (Math.abs(report.arrivalDelaySeconds) > MAX_DELAY_SECONDS ||
+      Math.abs(report.departureDelaySeconds) > MAX_DELAY_SECONDS)
+  );
+}
