@@ -1,5 +1,8 @@
 import type { CalendarDate, Line, Station } from '@departure-tracker/domain';
 
+import type { RegionConfig } from '../region/RegionConfig';
+import type { ServiceCalendar } from './ServiceCalendar';
+
 /** One row of stop_times.txt. Offsets count from `Trip.startSeconds`. */
 export interface PatternStop {
   stopId: string;
@@ -50,6 +53,18 @@ export interface Timetable {
   timeZone: string;
   firstServiceDate: CalendarDate;
   lastServiceDate: CalendarDate;
+  hubStationId: string;
   stations: readonly Station[];
+  stationsByStopId: ReadonlyMap<string, Station>;
   lines: readonly Line[];
+  linesByRouteId: ReadonlyMap<string, Line>;
+  tripsByCalendar: ReadonlyMap<ServiceCalendar, readonly Trip[]>;
+  patternsByStationId: ReadonlyMap<string, readonly StopPattern[]>;
 }
+
+/** Rejects when the archive is invalid. `signal` aborts on shutdown. */
+export type TimetableParser = (
+  archive: Buffer,
+  region: RegionConfig,
+  signal: AbortSignal,
+) => Promise<Timetable>;

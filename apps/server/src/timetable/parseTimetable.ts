@@ -1,0 +1,54 @@
+import type { RegionConfig } from '../region/RegionConfig';
+import { buildTrips } from './buildTrips';
+import { getTimetableVersion } from './getTimetableVersion';
+import { GtfsArchive } from './gtfs/GtfsArchive';
+import { GtfsError } from './gtfs/GtfsError';
+import { listZipEntries } from './gtfs/listZipEntries';
+import { readCalendars } from './gtfs/readCalendars';
+import { readLines } from './gtfs/readLines';
+import { readStops } from './gtfs/readStops';
+import { readStopTimes } from './gtfs/readStopTimes';
+import { readTimeZone } from './gtfs/readTimeZone';
+import { readTrips } from './gtfs/readTrips';
+import { findServiceDateRange } from './ServiceCalendar';
+import { buildStations } from './stations/buildStations';
+import type { Timetable } from './Timetable';
+
+/** Parses a GTFS zip on the calling thread. Rejects with a `GtfsError` when it is invalid. */
+export async function parseTimetable(archive: Buffer, region: RegionConfig): Promise<Timetable> {
+  const gtfsArchive = new GtfsArchive(await listZipEntries(archive));
+  const timeZone = await readTimeZone(gtfsArchive);
+  const stopsById = await readStops(gtfsArchive);
+  const linesByRouteId = await readLines(gtfsArchive, region.corridors);
+  const calendarsByServiceId = await readCalendars(gtfsArchive);
+  const tripsById = await readTrips(gtfsArchive, linesByRouteId, calendarsByServiceId);
+  const { stopTimeTable, stopsByMode } = await readStopTimes(gtfsArchive, tripsById, stopsById);
+
+  const stationsByStopId = buildStations(stopsById.values(), stopsByMode, region);
+  const { tripsByCalendar, patternsByStationId } = buildTrips(
+    tripsById.values(),
+    stopTimeTable,
+    stationsByStopId,
+  );
+
+  const serviceDateRange = findServiceDateRange(tripsByCalendar.keys());
+  if (!serviceDateRange) {
+    throw new GtfsError('The timetable is empty: no trip has two stop times and a service date');
+  }
+  const hubStation = stationsByStopId.get(region.hubStopId);
+  if (!hubStation) {
+    throw new GtfsError(`No trip calls at the region's hubStopId "${region.hubStopId}"`);
+  }
+  return {
+    version: getTimetableVersion(archive),
+    timeZone,
+    ...serviceDateRange,
+    hubStationId: hubStation.id,
+    stations: [...new Set(stationsByStopId.values())],
+    stationsByStopId,
+    lines: [...new Set(linesByRouteId.values())],
+    linesByRouteId,
+    tripsByCalendar,
+    patternsByStationId,
+  };
+}
