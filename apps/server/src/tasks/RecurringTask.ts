@@ -13,7 +13,8 @@ interface RecurringTaskOptions {
 
 /** Repeats a background job. Runs never overlap; a failed run is logged and retried with backoff. */
 export class RecurringTask {
-  private readonly abortController = new AbortController();
+  private abortController: AbortController | undefined;
+  private isStopped = false;
   private lastRun: Promise<void> = Promise.resolve();
   private isRunQueued = false;
   private timer: NodeJS.Timeout | undefined;
@@ -35,28 +36,28 @@ export class RecurringTask {
 
   /** Aborts the current run and resolves when it has ended. */
   async stop(): Promise<void> {
-    this.abortController.abort();
+    this.isStopped = true;
+    this.abortController?.abort();
     await this.lastRun;
     clearTimeout(this.timer);
-  }
-
-  private isStopped(): boolean {
-    return this.abortController.signal.aborted;
   }
 
   private async runAndReschedule(): Promise<void> {
     const { name, intervalMs, logger, runTask } = this.options;
     this.isRunQueued = false;
     clearTimeout(this.timer);
-    if (this.isStopped()) {
+    if (this.isStopped) {
       return;
     }
+    // One signal per run: on Node 20, each `AbortSignal.any` call leaks memory into its sources.
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
     try {
-      await runTask(this.abortController.signal);
+      await runTask(signal);
       this.failureCount = 0;
       this.scheduleRun(intervalMs);
     } catch (error) {
-      if (!this.isStopped()) {
+      if (!signal.aborted) {
         this.failureCount += 1;
         const retryDelayMs = getRetryDelayMs(this.failureCount);
         logger.error({ err: error, retryDelayMs }, `${name} failed`);
