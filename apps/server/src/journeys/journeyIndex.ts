@@ -1,7 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@departure-tracker/domain';
-import { LRUCache } from 'lru-cache';
 
-import { memoizeByObject } from '../cache/memoizeByObject';
+import { ScheduleCache } from '../cache/ScheduleCache';
 import { sliceByTime } from '../time/sliceByTime';
 import type { TimeRange } from '../time/TimeRange';
 import type { Schedule } from '../timetable/Schedule';
@@ -63,24 +62,16 @@ function buildPartition(
   return partition;
 }
 
-const getPartitionCache = memoizeByObject<Schedule, LRUCache<string, IndexedJourney[]>>(
-  () =>
-    new LRUCache({
-      maxSize: MAX_CACHED_JOURNEY_COUNT,
-      sizeCalculation: (partition) => partition.length + 1,
-    }),
+const partitionCache = new ScheduleCache<IndexedJourney[]>(
+  MAX_CACHED_JOURNEY_COUNT,
+  (partition) => partition.length + 1,
 );
 
 function getPartition(schedule: Schedule, search: JourneySearch, index: number): IndexedJourney[] {
-  const partitionCache = getPartitionCache(schedule);
-  // An id contains no control character.
-  const key = `${index}\n${search.orderBy}\n${search.originId}\n${search.destId}`;
-  let partition = partitionCache.get(key);
-  if (!partition) {
-    partition = buildPartition(schedule, search, index * PARTITION_MS);
-    partitionCache.set(key, partition);
-  }
-  return partition;
+  const { originId, destId, orderBy } = search;
+  return partitionCache.getOrCompute(schedule, [originId, destId, orderBy, index], () =>
+    buildPartition(schedule, search, index * PARTITION_MS),
+  );
 }
 
 /** Lazily yields the journeys whose `timeMs` is within `range`, dominated ones included. */

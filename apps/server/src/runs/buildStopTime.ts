@@ -9,7 +9,8 @@ export function buildStopTime(liveCall: LiveCall): StopTime {
   const { run, snapshot } = liveRun;
   const hasArrival = callIndex > 0;
   const hasDeparture = callIndex < getLastCallIndex(run);
-  const hasPrediction = liveCall.departureDelaySeconds !== null;
+  const isArrivalPredicted = hasArrival && liveCall.arrivalDelaySeconds !== null;
+  const isDeparturePredicted = hasDeparture && liveCall.departureDelaySeconds !== null;
   const assignment = snapshot.platformsByStationId.get(call.stationId)?.get(run.key);
   const platformChange = liveCall.hasDeparted ? null : assignment?.change;
 
@@ -18,8 +19,8 @@ export function buildStopTime(liveCall: LiveCall): StopTime {
     stopName: call.stopName,
     schedArr: hasArrival ? formatInstant(getScheduledArrivalMs(run, callIndex)) : null,
     schedDep: hasDeparture ? formatInstant(getScheduledDepartureMs(run, callIndex)) : null,
-    predArr: hasArrival && hasPrediction ? formatInstant(liveCall.arrivalMs) : null,
-    predDep: hasDeparture && hasPrediction ? formatInstant(liveCall.departureMs) : null,
+    predArr: isArrivalPredicted ? formatInstant(liveCall.arrivalMs) : null,
+    predDep: isDeparturePredicted ? formatInstant(liveCall.departureMs) : null,
     isEstimate: liveRun.estimatedDelaySeconds !== null,
     hasArrived: hasArrival && liveCall.isArrivalObserved,
     hasDeparted: hasDeparture && liveCall.hasDeparted,

@@ -12,7 +12,7 @@ import {
 
 function hasPredictedTime(run: ScheduledRun, snapshot: RealtimeSnapshot): boolean {
   const prediction = snapshot.predictionsByRunKey.get(run.key);
-  return prediction?.calls.some((call) => call.departureDelaySeconds !== null) ?? false;
+  return prediction?.calls.some((call) => call.arrivalDelaySeconds !== null) ?? false;
 }
 
 /**

@@ -1,6 +1,4 @@
-import type { RunSummary, TripStatus } from '@departure-tracker/domain';
-
-export const DELAYED_THRESHOLD_MIN = 5;
+import { DELAYED_THRESHOLD_MIN, type RunSummary, type TripStatus } from '@departure-tracker/domain';
 
 /** The status and delay of a section of a run: a board row's stop, a leg or the whole run. */
 export type Progress = Pick<RunSummary, 'status' | 'delayMin'>;

@@ -9,7 +9,7 @@ export interface LiveCall {
   liveRun: LiveRun;
   callIndex: number;
   call: Call;
-  /** Both delays are null without a prediction or an estimate, and negative when early. */
+  /** A delay is null without a prediction or an estimate, and negative when early. */
   arrivalDelaySeconds: number | null;
   departureDelaySeconds: number | null;
   /** Both times are predicted where there is a prediction, else scheduled. */
@@ -17,7 +17,7 @@ export interface LiveCall {
   departureMs: number;
   isSkipped: boolean;
   isArrivalObserved: boolean;
-  /** The arrival time has passed, and the run is not held at an earlier call. */
+  /** The arrival was observed, or its time has passed and the run is not held before it. */
   isReached: boolean;
   /** The departure time has passed, and the run is not held at this call or an earlier one. */
   hasDeparted: boolean;
@@ -50,7 +50,7 @@ export function resolveLiveCall(liveRun: LiveRun, callIndex: number): LiveCall {
     departureMs,
     isSkipped: isSkippedInFeeds && !isCancelled,
     isArrivalObserved,
-    isReached: nowMs >= arrivalMs && callIndex <= heldCallIndex,
+    isReached: isArrivalObserved || (nowMs >= arrivalMs && callIndex <= heldCallIndex),
     hasDeparted: nowMs >= departureMs && callIndex < heldCallIndex,
   };
 }

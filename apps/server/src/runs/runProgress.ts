@@ -23,7 +23,7 @@ export function getRunProgress(nextCall: LiveCall): Progress {
   const { liveRun, callIndex } = nextCall;
   const hasStarted = callIndex > 0;
   const isLastCall = callIndex === getLastCallIndex(liveRun.run);
-  const isAtCall = !hasStarted || nextCall.isReached || nextCall.isArrivalObserved;
+  const isAtCall = !hasStarted || nextCall.isReached;
   return getProgress({
     isCancelled: liveRun.isCancelled,
     hasStarted,

@@ -2,15 +2,12 @@ import { type BoardKind, SECOND_MS } from '@departure-tracker/domain';
 
 import { sliceByTime } from '../time/sliceByTime';
 import type { TimeRange } from '../time/TimeRange';
+import { getItem } from '../timetable/getItem';
 import type { Schedule, ScheduledCall, ScheduledRun } from '../timetable/Schedule';
 import type { Call } from '../timetable/Timetable';
 
 export function getCall(run: ScheduledRun, callIndex: number): Call {
-  const call = run.trip.pattern.calls[callIndex];
-  if (!call) {
-    throw new RangeError(`callIndex ${callIndex} is outside run ${run.key}`);
-  }
-  return call;
+  return getItem(run.trip.pattern.calls, callIndex);
 }
 
 export function getLastCallIndex(run: ScheduledRun): number {

@@ -1,0 +1,36 @@
+import { LRUCache } from 'lru-cache';
+
+import type { Schedule } from '../timetable/Schedule';
+import { memoizeByObject } from './memoizeByObject';
+
+/**
+ * Holds the most recently used results that depend on the schedule alone. A schedule is immutable,
+ * so its entries never go stale, and they are collected with it.
+ */
+export class ScheduleCache<Value> {
+  /** Values are wrapped because `undefined` is a result too. */
+  private readonly getEntries: (schedule: Schedule) => LRUCache<string, { value: Value }>;
+
+  /** `maxSize` limits the sum of `getSize` over one schedule's entries. */
+  constructor(maxSize: number, getSize: (value: Value) => number = () => 1) {
+    this.getEntries = memoizeByObject(
+      () => new LRUCache({ maxSize, sizeCalculation: ({ value }) => getSize(value) }),
+    );
+  }
+
+  getOrCompute(
+    schedule: Schedule,
+    keyParts: (string | number)[],
+    computeValue: () => Value,
+  ): Value {
+    const entries = this.getEntries(schedule);
+    // No id contains a control character.
+    const key = keyParts.join('\n');
+    let entry = entries.get(key);
+    if (!entry) {
+      entry = { value: computeValue() };
+      entries.set(key, entry);
+    }
+    return entry.value;
+  }
+}

@@ -1,0 +1,73 @@
+import {
+  addDays,
+  type CalendarDate,
+  type Favourite,
+  getDayOfWeek,
+} from '@departure-tracker/domain';
+
+import { ScheduleCache } from '../cache/ScheduleCache';
+import type { ScheduledJourney } from '../journeys/ScheduledJourney';
+import type { Schedule } from '../timetable/Schedule';
+import { findClosestJourney } from './findClosestJourney';
+import { findFavouriteJourney } from './findFavouriteJourney';
+
+/** Bounds the search in a timetable that is valid for years. */
+const MAX_MATCH_DAYS_AHEAD = 90;
+/** Two weeks, so that a holiday does not hide a favourite's only weekday. */
+const MAX_CLOSEST_DAYS_AHEAD = 14;
+
+/** A favourite's journeys on the service dates in its `daysOfWeek`. */
+interface FavouriteMatches {
+  yesterday: ScheduledJourney | undefined;
+  today: ScheduledJourney | undefined;
+  /** The first after today. */
+  later: ScheduledJourney | undefined;
+  /** A replacement, when there is no later one. */
+  closest: ScheduledJourney | undefined;
+}
+
+const matchesCache = new ScheduleCache<FavouriteMatches>(20_000);
+
+function matchFavourite(
+  schedule: Schedule,
+  favourite: Favourite,
+  today: CalendarDate,
+): FavouriteMatches {
+  function findFirstJourney(
+    findJourney: typeof findFavouriteJourney,
+    firstDayOffset: number,
+    lastDayOffset = firstDayOffset,
+  ): ScheduledJourney | undefined {
+    let journey: ScheduledJourney | undefined;
+    for (let dayOffset = firstDayOffset; !journey && dayOffset <= lastDayOffset; dayOffset += 1) {
+      const serviceDate = addDays(today, dayOffset);
+      if (favourite.daysOfWeek.includes(getDayOfWeek(serviceDate))) {
+        journey = findJourney(schedule, favourite, serviceDate);
+      }
+    }
+    return journey;
+  }
+
+  const later = findFirstJourney(findFavouriteJourney, 1, MAX_MATCH_DAYS_AHEAD);
+  return {
+    yesterday: findFirstJourney(findFavouriteJourney, -1),
+    today: findFirstJourney(findFavouriteJourney, 0),
+    later,
+    closest: later ? undefined : findFirstJourney(findClosestJourney, 1, MAX_CLOSEST_DAYS_AHEAD),
+  };
+}
+
+export function getFavouriteMatches(
+  schedule: Schedule,
+  favourite: Favourite,
+  today: CalendarDate,
+): FavouriteMatches {
+  const { originId, destId, schedDepTime, daysOfWeek, legs } = favourite;
+  const keyParts = [today, originId, destId, schedDepTime, daysOfWeek.join()];
+  for (const { lineId, tripNumber } of legs) {
+    keyParts.push(lineId, tripNumber);
+  }
+  return matchesCache.getOrCompute(schedule, keyParts, () =>
+    matchFavourite(schedule, favourite, today),
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  type JourneyReference,
+  LEAD_MIN,
+  MINUTE_MS,
+  type TripResponse,
+} from '@departure-tracker/domain';
+
+import { listJourneyAlerts } from '../alerts/listJourneyAlerts';
+import { getFavouritePreset } from '../favourites/getFavouritePreset';
+import { buildJourney } from '../journeys/buildJourney';
+import { getReferencedJourney } from '../journeys/getReferencedJourney';
+import { type LiveJourney, resolveLiveJourney } from '../journeys/resolveLiveJourney';
+import { buildLiveResponse } from '../runs/buildLiveResponse';
+import { buildTripRun } from '../runs/buildTripRun';
+import type { TimeRange } from '../time/TimeRange';
+import type { TransitState } from '../transit/TransitState';
+import { findVehiclePosition } from '../vehicles/findVehiclePosition';
+
+/** What remains of the widest alert window, so that a push opens on the alert that caused it. */
+function getAlertRange({ scheduledJourney, arrivalMs }: LiveJourney, nowMs: number): TimeRange {
+  const windowStartMs = scheduledJourney.departureMs - LEAD_MIN.max * MINUTE_MS;
+  return { fromMs: Math.max(windowStartMs, nowMs), toMs: arrivalMs };
+}
+
+export function buildTripResponse(reference: JourneyReference, state: TransitState): TripResponse {
+  const journey = getReferencedJourney(state.schedule, reference);
+  const liveJourney = resolveLiveJourney(journey, state);
+  const [firstLeg, onwardLeg] = journey.legs;
+  const { schedDepTime, daysOfWeek } = getFavouritePreset(state.schedule, journey);
+  return buildLiveResponse(state, {
+    tripRun: buildTripRun(firstLeg.run, state),
+    onwardTripRun: onwardLeg ? buildTripRun(onwardLeg.run, state) : null,
+    journey: buildJourney(journey, state),
+    alerts: listJourneyAlerts(journey, state, getAlertRange(liveJourney, state.nowMs)),
+    vehiclePosition: findVehiclePosition(liveJourney.currentLeg.liveRun) ?? null,
+    schedDepTime,
+    daysOfWeek,
+  });
+}
