@@ -1,4 +1,4 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { type MessagePort, workerData } from 'node:worker_threads';
 
 import type { RegionConfig } from '../region/RegionConfig';
 import { parseTimetable } from './parseTimetable';
@@ -8,12 +8,13 @@ export interface TimetableWorkerData {
   /** A `Buffer` reaches a worker as a plain `Uint8Array`. */
   archive: Uint8Array;
   region: RegionConfig;
+  /** Receives the serialized timetable. */
+  resultPort: MessagePort;
 }
 
-async function postTimetable({ archive, region }: TimetableWorkerData): Promise<void> {
+async function postTimetable({ archive, region, resultPort }: TimetableWorkerData): Promise<void> {
   const archiveBuffer = Buffer.from(archive.buffer, archive.byteOffset, archive.byteLength);
-  const bytes = serializeTimetable(await parseTimetable(archiveBuffer, region));
-  parentPort?.postMessage(bytes);
+  resultPort.postMessage(serializeTimetable(await parseTimetable(archiveBuffer, region)));
 }
 
 // A rejection ends the worker, and reaches the main thread as the worker's `error` event.

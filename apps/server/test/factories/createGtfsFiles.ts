@@ -1,3 +1,5 @@
+import { DAY_COLUMNS } from '../../src/timetable/gtfs/readCalendars';
+
 const RAIL_STOPS = [
   { id: 'AL', name: 'Aldershot GO', lat: 43.313385, lon: -79.855659 },
   { id: 'BU', name: 'Burlington GO', lat: 43.341265, lon: -79.809141 },
@@ -33,7 +35,6 @@ const SERVICES = [
   { id: 'weekend', daysOfWeek: [0, 6] },
   { id: 'never', daysOfWeek: [] },
 ];
-const DAY_COLUMNS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
 /** A station exists only where a trip calls. These never run, and make every default one exist. */
 const INACTIVE_TRIPS = [

@@ -6,7 +6,15 @@ import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsRow } from './GtfsRow';
 
 /** The index is the day of the week. */
-const DAY_COLUMNS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
+export const DAY_COLUMNS = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+];
 const CALENDAR_COLUMNS = ['service_id', ...DAY_COLUMNS, 'start_date', 'end_date'];
 const EXCEPTION_COLUMNS = ['service_id', 'date', 'exception_type'];
 const SERVICE_ADDED = '1';

@@ -2,24 +2,10 @@ import { idSchema, type Line, type Mode } from '@departure-tracker/domain';
 import { z } from 'zod';
 
 import type { RegionConfig } from '../../region/RegionConfig';
+import { findMode } from '../findMode';
 import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsRow } from './GtfsRow';
 
-/** The basic route types, then the extended ones. */
-const ROUTE_TYPE_RANGES: readonly { min: number; max: number; mode: Mode }[] = [
-  { min: 0, max: 2, mode: 'train' }, // Tram, metro, rail
-  { min: 3, max: 3, mode: 'bus' },
-  { min: 5, max: 5, mode: 'train' }, // Cable tram
-  { min: 7, max: 7, mode: 'train' }, // Funicular
-  { min: 11, max: 11, mode: 'bus' }, // Trolleybus
-  { min: 12, max: 12, mode: 'train' }, // Monorail
-  { min: 100, max: 199, mode: 'train' },
-  { min: 200, max: 299, mode: 'bus' }, // Coach
-  { min: 300, max: 699, mode: 'train' }, // Suburban and urban railway, metro
-  { min: 700, max: 899, mode: 'bus' }, // Bus, trolleybus
-  { min: 900, max: 999, mode: 'train' }, // Tram
-  { min: 1400, max: 1499, mode: 'train' }, // Funicular
-];
 /** The default that GTFS defines for `route_color`. */
 const DEFAULT_COLOUR = 'FFFFFF';
 
@@ -29,12 +15,11 @@ const colourSchema = z
   .regex(/^[0-9A-F]{6}$/, 'must be six hexadecimal digits');
 
 function parseMode(row: GtfsRow): Mode {
-  const routeType = Number(row.getText('route_type'));
-  const range = ROUTE_TYPE_RANGES.find(({ min, max }) => min <= routeType && routeType <= max);
-  if (!range || !Number.isInteger(routeType)) {
+  const mode = findMode(Number(row.getText('route_type')));
+  if (!mode) {
     throw row.createError('route_type', 'must be a rail or bus type');
   }
-  return range.mode;
+  return mode;
 }
 
 function parseLine(row: GtfsRow, corridors: RegionConfig['corridors']): Line {
