@@ -38,7 +38,7 @@ export const createNotifications: Migration = {
         station_id text not null,
         service_date date not null,
         service_time_seconds integer not null,
-        delay_seconds integer not null,
+        delay_seconds integer,
         primary key (line_id, trip_number, station_id, service_date, service_time_seconds)
       );
       create index on observed_arrivals (service_date);

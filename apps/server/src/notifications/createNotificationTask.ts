@@ -1,0 +1,65 @@
+import { SECOND_MS } from '@departure-tracker/domain';
+import type { Logger } from 'pino';
+
+import type { Database } from '../database/Database';
+import type { RegionConfig } from '../region/RegionConfig';
+import { RecurringTask } from '../tasks/RecurringTask';
+import type { TransitStore } from '../transit/TransitStore';
+import { evaluateFavourites } from './evaluation/evaluateFavourites';
+import { evaluateSubscriptions } from './evaluation/evaluateSubscriptions';
+import { FavouriteIndex } from './evaluation/FavouriteIndex';
+import { createRuleContext } from './rules/RuleContext';
+
+/** The most that a reminder is late when no snapshot triggers an evaluation. */
+const INTERVAL_MS = 10 * SECOND_MS;
+/** Small transactions let delivery start, and requests proceed, during a large disruption. */
+const BATCH_RUN_COUNT = 100;
+
+interface NotificationDependencies {
+  database: Database;
+  store: TransitStore;
+  region: RegionConfig;
+  logger: Logger;
+  /** Called after each commit that added to the outbox. */
+  onPushesQueued: () => void;
+}
+
+/** Evaluates the notification rules. Call its `runNow` after each new snapshot. */
+export function createNotificationTask(dependencies: NotificationDependencies): RecurringTask {
+  const { database, store, region, logger, onPushesQueued } = dependencies;
+  const favouriteIndex = new FavouriteIndex();
+
+  function reportQueuedPushes(pushCount: number): void {
+    if (pushCount > 0) {
+      logger.info({ pushCount }, 'Queued pushes');
+      onPushesQueued();
+    }
+  }
+
+  async function runTask(signal: AbortSignal): Promise<void> {
+    const state = store.findState();
+    if (!state) {
+      return;
+    }
+    const context = createRuleContext(state, region.guarantee);
+    await favouriteIndex.refreshTrips(database, state);
+    const selections = favouriteIndex
+      .listActiveRuns(state)
+      .map((run) => run.findDueSelection(context))
+      .filter((selection) => selection !== undefined);
+
+    for (let index = 0; index < selections.length; index += BATCH_RUN_COUNT) {
+      signal.throwIfAborted();
+      const batch = selections.slice(index, index + BATCH_RUN_COUNT);
+      reportQueuedPushes(await evaluateFavourites(database, batch, context));
+    }
+    reportQueuedPushes(await evaluateSubscriptions(database, context));
+  }
+
+  return new RecurringTask({
+    name: 'Notification evaluation',
+    intervalMs: INTERVAL_MS,
+    logger,
+    runTask,
+  });
+}

@@ -1,0 +1,67 @@
+import { LEAD_MIN } from '@departure-tracker/domain';
+
+import { resolveLiveJourney } from '../../journeys/resolveLiveJourney';
+import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
+import { isRiding } from '../rules/isRiding';
+import { listFavouriteNotifications } from '../rules/listFavouriteNotifications';
+import type { Rider } from '../rules/Recipient';
+import type { RuleContext } from '../rules/RuleContext';
+
+/** Selects those riders of a run whose `leadMin` is in an inclusive range. */
+export interface RiderSelection {
+  run: FavouriteRun;
+  fromLeadMin: number;
+  toLeadMin: number;
+}
+
+/** Riders with one key form a cohort: at any time, a push is due for all of them or for none. */
+function getCohortKey(rider: Rider, journey: ScheduledJourney): string {
+  return JSON.stringify([
+    rider.notificationsOn && isRiding(rider, journey),
+    rider.leadMin,
+    rider.alertsOn,
+    rider.guaranteeAlertsOn,
+    rider.platformChangeOn,
+    rider.departureReminderOn && rider.accessTimeMin,
+    rider.sentEntries,
+  ]);
+}
+
+/**
+ * A saved trip on one service date. It keeps one rider of each cohort, so that the rules tell,
+ * without a query, whether anything is due for any of its riders.
+ */
+export class FavouriteRun {
+  /** Undefined until the riders have been read. */
+  private cohortRiders: Rider[] | undefined;
+
+  constructor(
+    readonly tripKey: string,
+    readonly journey: ScheduledJourney,
+  ) {}
+
+  /** Finds the riders to read from PostgreSQL: all at first, then those for whom a push is due. */
+  findDueSelection(context: RuleContext): RiderSelection | undefined {
+    if (!this.cohortRiders) {
+      return { run: this, fromLeadMin: LEAD_MIN.min, toLeadMin: LEAD_MIN.max };
+    }
+    const liveJourney = resolveLiveJourney(this.journey, context.state);
+    const leadMins = this.cohortRiders
+      .filter((rider) => listFavouriteNotifications(liveJourney, rider, context).length > 0)
+      .map((rider) => rider.leadMin);
+    return leadMins.length > 0
+      ? { run: this, fromLeadMin: Math.min(...leadMins), toLeadMin: Math.max(...leadMins) }
+      : undefined;
+  }
+
+  /** Replaces the cohorts of a selection with those of `riders`, as PostgreSQL now has them. */
+  replaceCohorts({ fromLeadMin, toLeadMin }: RiderSelection, riders: readonly Rider[]): void {
+    const unselectedRiders = (this.cohortRiders ?? []).filter(
+      ({ leadMin }) => leadMin < fromLeadMin || leadMin > toLeadMin,
+    );
+    const ridersByCohortKey = new Map(
+      riders.map((rider) => [getCohortKey(rider, this.journey), rider]),
+    );
+    this.cohortRiders = [...unselectedRiders, ...ridersByCohortKey.values()];
+  }
+}

@@ -1,0 +1,43 @@
+import { hash } from 'node:crypto';
+
+import { createJourneyReference, MINUTE_MS } from '@departure-tracker/domain';
+
+import { buildJourney } from '../../journeys/buildJourney';
+import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
+import type { QueuedPush } from '../../push/enqueuePushes';
+import type { TransitState } from '../../transit/TransitState';
+import { getServiceDate } from '../getServiceDate';
+import type { DueNotification } from '../rules/DueNotification';
+import { formatTitle } from '../text/journeyNames';
+import { sanitizeText } from '../text/sanitizeText';
+
+// At 4 bytes a character, these leave over half of the 4,096-byte payload for `data`.
+const MAX_TITLE_LENGTH = 100;
+const MAX_BODY_LENGTH = 300;
+/** A push that is due at the last moment, such as for a held train, still has time to arrive. */
+const MIN_LIFETIME_MS = MINUTE_MS;
+
+export interface AddressedNotification {
+  installId: string;
+  /** The favourite or arrival subscription, and the field of `PushData` that names it. */
+  subject: { idField: 'favouriteId' | 'subscriptionId'; id: string };
+  journey: ScheduledJourney;
+  notification: DueNotification;
+}
+
+export function createPush(
+  { installId, subject, journey, notification }: AddressedNotification,
+  state: TransitState,
+): QueuedPush {
+  const { kind, body, topic, expiresAtMs } = notification;
+  const journeyReference = createJourneyReference(buildJourney(journey, state));
+  return {
+    installId,
+    title: sanitizeText(formatTitle(journey, state.schedule), MAX_TITLE_LENGTH),
+    body: sanitizeText(body, MAX_BODY_LENGTH),
+    data: { ...journeyReference, kind, [subject.idField]: subject.id },
+    // Hashed, because APNs allows 64 bytes and a topic can hold an alert's id.
+    collapseId: hash('sha256', `${subject.id}/${getServiceDate(journey)}/${topic}`, 'base64url'),
+    expiresAtMs: Math.max(expiresAtMs, state.nowMs + MIN_LIFETIME_MS),
+  };
+}

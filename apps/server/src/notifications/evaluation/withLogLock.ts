@@ -1,0 +1,16 @@
+import type { Database } from '../../database/Database';
+import { acquireAdvisoryLock } from '../../installations/acquireAdvisoryLock';
+
+/**
+ * Runs a transaction that reads the notification log and adds to it. Processes take turns, so the
+ * second one to evaluate a disruption finds it in the log and sends nothing.
+ */
+export function withLogLock<Result>(
+  database: Database,
+  runTransaction: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async (transaction) => {
+    await acquireAdvisoryLock(transaction, 'notificationLog');
+    return runTransaction(transaction);
+  });
+}

@@ -1,0 +1,41 @@
+import type { Guarantee } from '@departure-tracker/domain';
+
+import type { FeedName } from '../../feeds/FeedUpdate';
+import { getStaleSinceMs } from '../../realtime/getStaleSinceMs';
+import type { RealtimeSnapshot } from '../../realtime/RealtimeSnapshot';
+import type { TransitState } from '../../transit/TransitState';
+
+/** The input that all rules share during one evaluation. */
+export interface RuleContext {
+  /** Holds no data of a stale feed, so a rule that reads it cannot derive a push from any. */
+  state: TransitState;
+  /** What the app shows, stale data included. It can time, word or withhold a push. */
+  lastKnownState: TransitState;
+  guarantee: Guarantee | undefined;
+}
+
+function omitStaleData({ schedule, snapshot, nowMs }: TransitState): RealtimeSnapshot {
+  const isCurrent = (feedName: FeedName): boolean =>
+    getStaleSinceMs(snapshot, feedName, nowMs) === null;
+  const currentPlatforms = [...snapshot.platformsByStationId].filter(([stationId]) =>
+    isCurrent(stationId === schedule.hubStationId ? 'hubPlatforms' : 'stationPlatforms'),
+  );
+  return {
+    ...snapshot,
+    predictionsByRunKey: isCurrent('tripUpdates') ? snapshot.predictionsByRunKey : new Map(),
+    cancellationsByRunKey: isCurrent('cancellations') ? snapshot.cancellationsByRunKey : new Map(),
+    platformsByStationId: new Map(currentPlatforms),
+    alerts: isCurrent('alerts') ? snapshot.alerts : [],
+  };
+}
+
+export function createRuleContext(
+  lastKnownState: TransitState,
+  guarantee: Guarantee | undefined,
+): RuleContext {
+  const snapshot = omitStaleData(lastKnownState);
+  // Most alerts are `info`, which is never pushed. Dropping them here spares every journey the match.
+  const alerts = snapshot.alerts.filter((alert) => alert.severity !== 'info');
+  const state = { ...lastKnownState, snapshot: { ...snapshot, alerts } };
+  return { state, lastKnownState, guarantee };
+}

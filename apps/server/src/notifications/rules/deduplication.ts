@@ -1,0 +1,23 @@
+/** One fact that a push tells. The log holds each key once per recipient and run. */
+export interface LogEntry {
+  deduplicationKey: string;
+  /** The delay that was told. */
+  delayMin?: number;
+  /** The trip that was told to be cancelled. */
+  tripId?: string;
+}
+
+export interface SentEntry extends LogEntry {
+  sentAtMs: number;
+}
+
+export function findSentEntry(
+  sentEntries: readonly SentEntry[],
+  deduplicationKey: string,
+): SentEntry | undefined {
+  return sentEntries.find((entry) => entry.deduplicationKey === deduplicationKey);
+}
+
+export function wasSent(sentEntries: readonly SentEntry[], deduplicationKey: string): boolean {
+  return findSentEntry(sentEntries, deduplicationKey) !== undefined;
+}

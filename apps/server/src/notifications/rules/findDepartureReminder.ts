@@ -1,0 +1,42 @@
+import { MINUTE_MS } from '@departure-tracker/domain';
+
+import { getLeaveAtMs } from '../../favourites/getLeaveAtMs';
+import { type LiveJourney, resolveLiveJourney } from '../../journeys/resolveLiveJourney';
+import { findPredictedDelayMin } from '../disruptions/findDelay';
+import { formatTripName } from '../text/journeyNames';
+import { wasSent } from './deduplication';
+import type { DueNotification } from './DueNotification';
+import type { Rider } from './Recipient';
+import type { RuleContext } from './RuleContext';
+
+const KIND = 'departureReminder';
+/** Any later, "Leave now" would send the rider to a trip that they cannot catch. */
+const MAX_LATENESS_MS = 2 * MINUTE_MS;
+
+/** Due at the leave time that the app shows, whatever `leadMin` and the state of the feeds. */
+export function findDepartureReminder(
+  journey: LiveJourney,
+  { accessTimeMin, sentEntries }: Rider,
+  { lastKnownState }: RuleContext,
+): DueNotification | undefined {
+  const { scheduledJourney } = journey;
+  const { schedule, nowMs } = lastKnownState;
+  const leaveAtMs = getLeaveAtMs(scheduledJourney, accessTimeMin, lastKnownState);
+  const isDue =
+    leaveAtMs <= nowMs &&
+    nowMs <= leaveAtMs + MAX_LATENESS_MS &&
+    !wasSent(sentEntries, KIND) &&
+    resolveLiveJourney(scheduledJourney, lastKnownState).isServed;
+  if (!isDue) {
+    return undefined;
+  }
+  const delayMin = findPredictedDelayMin(journey);
+  const delayNote = delayMin ? ` It is delayed ${delayMin} min but may make up time.` : '';
+  return {
+    kind: KIND,
+    body: `Leave now for the ${formatTripName(journey, schedule)}.${delayNote}`,
+    topic: KIND,
+    expiresAtMs: journey.departureMs,
+    logEntries: [{ deduplicationKey: KIND }],
+  };
+}
