@@ -1,6 +1,7 @@
+import { createHash } from 'node:crypto';
+
 import type { RegionConfig } from '../region/RegionConfig';
 import { buildTrips } from './buildTrips';
-import { getTimetableVersion } from './getTimetableVersion';
 import { GtfsArchive } from './gtfs/GtfsArchive';
 import { GtfsError } from './gtfs/GtfsError';
 import { listZipEntries } from './gtfs/listZipEntries';
@@ -13,6 +14,8 @@ import { readTrips } from './gtfs/readTrips';
 import { findServiceDateRange } from './ServiceCalendar';
 import { buildStations } from './stations/buildStations';
 import type { Timetable } from './Timetable';
+
+const VERSION_LENGTH = 16;
 
 /** Parses a GTFS zip on the calling thread. Rejects with a `GtfsError` when it is invalid. */
 export async function parseTimetable(archive: Buffer, region: RegionConfig): Promise<Timetable> {
@@ -40,7 +43,7 @@ export async function parseTimetable(archive: Buffer, region: RegionConfig): Pro
     throw new GtfsError(`No trip calls at the region's hubStopId "${region.hubStopId}"`);
   }
   return {
-    version: getTimetableVersion(archive),
+    version: createHash('sha256').update(archive).digest('hex').slice(0, VERSION_LENGTH),
     timeZone,
     ...serviceDateRange,
     hubStationId: hubStation.id,

@@ -14,6 +14,19 @@ export interface ZipEntry {
   readText: () => AsyncIterable<string>;
 }
 
+/** The "end of central directory" record, which ends with the length of the comment after it. */
+const END_RECORD = { signature: Buffer.from('504b0506', 'hex'), byteLength: 22 };
+
+/** Some publishers' servers append HTML to the zip, which yauzl refuses. */
+function removeTrailingBytes(archive: Buffer): Buffer {
+  const recordOffset = archive.lastIndexOf(END_RECORD.signature);
+  const commentOffset = recordOffset + END_RECORD.byteLength;
+  if (recordOffset === -1 || commentOffset > archive.length) {
+    return archive;
+  }
+  return archive.subarray(0, commentOffset + archive.readUInt16LE(commentOffset - 2));
+}
+
 async function* readText(zipFile: ZipFile, entry: Entry): AsyncIterable<string> {
   try {
     const chunks: AsyncIterable<Buffer> = await zipFile.openReadStreamPromise(entry);
@@ -35,7 +48,7 @@ async function* readText(zipFile: ZipFile, entry: Entry): AsyncIterable<string> 
 
 export async function listZipEntries(archive: Buffer): Promise<ZipEntry[]> {
   try {
-    const zipFile = await fromBufferPromise(archive, { lazyEntries: true });
+    const zipFile = await fromBufferPromise(removeTrailingBytes(archive), { lazyEntries: true });
     if (zipFile.entryCount > MAX_ZIP_ENTRY_COUNT) {
       throw new Error(`it has ${zipFile.entryCount} entries; the limit is ${MAX_ZIP_ENTRY_COUNT}`);
     }

@@ -81,4 +81,14 @@ export class TimetableRepository {
       .where('lastServiceDate', '<', serviceDate)
       .execute();
   }
+
+  private async readArchiveSlice(version: string, offset: number): Promise<Buffer> {
+    const { slice } = await this.database
+      .selectFrom('timetables')
+      .select(sql<Buffer>`substr(archive, ${offset + 1}, ${ARCHIVE_SLICE_BYTES})`.as('slice'))
+      .where('sourceHash', '=', this.sourceHash)
+      .where('version', '=', version)
+      .executeTakeFirstOrThrow();
+    return slice;
+  }
 }
