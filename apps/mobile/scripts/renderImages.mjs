@@ -1,4 +1,4 @@
-// Renders every PNG of the app from assets/sources. Usage: node scripts/renderImages.mjs CHROMIUM_PATH
+// Renders every PNG of the app from assets/sources. The argument is the path of Chromium.
 import { readFileSync } from 'node:fs';
 import { chromium } from 'playwright-core';
 

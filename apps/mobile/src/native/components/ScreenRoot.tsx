@@ -1,0 +1,41 @@
+import { useTheme } from '@shopify/restyle';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import type { Theme } from '../../theme/themes';
+
+function KeyboardAvoidingContent({ children }: PropsWithChildren): ReactElement {
+  // The keyboard's position counts from the top of the window, and a screen starts below its top bar.
+  const { y: screenTop } = useSafeAreaFrame();
+
+  return (
+    <KeyboardAvoidingView
+      // On Android, react-native-navigation already resizes the screen.
+      enabled={Platform.OS === 'ios'}
+      behavior="padding"
+      keyboardVerticalOffset={screenTop}
+      style={styles.fill}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The safe area is the part of this screen that no bar covers, a floating iOS tab bar included. */
+export function ScreenRoot({ children }: PropsWithChildren): ReactElement {
+  const { colors } = useTheme<Theme>();
+
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>
+      <SafeAreaProvider>
+        <SafeAreaView style={styles.fill}>
+          <KeyboardAvoidingContent>{children}</KeyboardAvoidingContent>
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,28 @@
+import type { Coordinates } from '@departure-tracker/domain';
+import { CircleLayer, ShapeSource } from '@rnmapbox/maps';
+import { useTheme } from '@shopify/restyle';
+import type { ReactElement } from 'react';
+
+import type { Theme } from '../../theme/themes';
+
+/** Drawn from the app's own position: Mapbox's location puck would start a second location client. */
+export function UserPositionLayer({ position }: { position: Coordinates }): ReactElement {
+  const { colors } = useTheme<Theme>();
+
+  return (
+    <ShapeSource
+      id="user-position"
+      shape={{ type: 'Point', coordinates: [position.lon, position.lat] }}
+    >
+      <CircleLayer
+        id="user-position-dot"
+        style={{
+          circleRadius: 7,
+          circleColor: colors.accent,
+          circleStrokeColor: colors.surface,
+          circleStrokeWidth: 3,
+        }}
+      />
+    </ShapeSource>
+  );
+}
