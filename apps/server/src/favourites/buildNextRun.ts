@@ -1,29 +1,39 @@
 import type { Favourite, NextRun } from '@departure-tracker/domain';
 
 import { buildJourney } from '../journeys/buildJourney';
-import { resolveLiveJourney } from '../journeys/resolveLiveJourney';
-import type { ScheduledJourney } from '../journeys/ScheduledJourney';
+import { type LiveJourney, resolveLiveJourney } from '../journeys/resolveLiveJourney';
 import { formatInstant } from '../time/formatInstant';
 import { getToday } from '../time/localDays';
 import type { TransitState } from '../transit/TransitState';
-import { findAlternativeJourney, findCatchableJourney } from './findAlternativeJourney';
-import { getFavouriteMatches } from './getFavouriteMatches';
+import { findAlternativeJourney } from './findAlternativeJourney';
+import { findCatchableJourney } from './findCatchableJourney';
+import { type FavouriteMatches, getFavouriteMatches } from './getFavouriteMatches';
 import { findDelayedLeaveAtMs, getLeaveAtMs } from './getLeaveAtMs';
 import { getShiftMin } from './getShiftMin';
 
 /** A cancelled run stays the next run until its scheduled arrival, so that the rider sees it. */
-function isFinished(journey: ScheduledJourney, state: TransitState): boolean {
-  const { status } = resolveLiveJourney(journey, state).progress;
-  return status === 'cancelled' ? state.nowMs >= journey.arrivalMs : status === 'completed';
+function isFinished({ progress, scheduledJourney }: LiveJourney, nowMs: number): boolean {
+  return progress.status === 'cancelled'
+    ? nowMs >= scheduledJourney.arrivalMs
+    : progress.status === 'completed';
+}
+
+function findNextJourney(matches: FavouriteMatches, state: TransitState): LiveJourney | undefined {
+  for (const scheduledJourney of [matches.yesterday, matches.today, matches.later]) {
+    const journey = scheduledJourney && resolveLiveJourney(scheduledJourney, state);
+    if (journey && !isFinished(journey, state.nowMs)) {
+      return journey;
+    }
+  }
+  return undefined;
 }
 
 export function buildNextRun(favourite: Favourite, state: TransitState): NextRun {
   const { id: favouriteId, accessTimeMin, schedDepTime } = favourite;
   const matches = getFavouriteMatches(state.schedule, favourite, getToday(state));
-  const journey = [matches.yesterday, matches.today, matches.later].find(
-    (match) => match && !isFinished(match, state),
-  );
+  const journey = findNextJourney(matches, state);
   if (!journey) {
+    const closestJourney = matches.closest && resolveLiveJourney(matches.closest, state);
     return {
       favouriteId,
       journey: null,
@@ -33,28 +43,28 @@ export function buildNextRun(favourite: Favourite, state: TransitState): NextRun
       delayedLeaveAt: null,
       alternativeJourney: null,
       alternativeLeaveAt: null,
-      closestJourney: matches.closest ? buildJourney(matches.closest, state) : null,
+      closestJourney: closestJourney ? buildJourney(closestJourney, state) : null,
     };
   }
 
-  const leaveAtMs = getLeaveAtMs(journey, accessTimeMin, state);
-  const delayedLeaveAtMs = findDelayedLeaveAtMs(journey, accessTimeMin, state);
-  const { hasDeparted } = resolveLiveJourney(journey, state).legs[0].boarding;
-  const isTooLateToCatch = !hasDeparted && state.nowMs > (delayedLeaveAtMs ?? leaveAtMs);
+  const leaveAtMs = getLeaveAtMs(journey, accessTimeMin);
+  const delayedLeaveAtMs = findDelayedLeaveAtMs(journey, accessTimeMin);
+  const isTooLateToCatch =
+    !journey.legs[0].boarding.hasDeparted && state.nowMs > (delayedLeaveAtMs ?? leaveAtMs);
   const alternative = isTooLateToCatch
-    ? findCatchableJourney(journey, accessTimeMin, state)?.scheduledJourney
+    ? findCatchableJourney(journey, accessTimeMin, state)
     : findAlternativeJourney(journey, accessTimeMin, state);
 
   return {
     favouriteId,
     journey: buildJourney(journey, state),
-    isRunningToday: matches.today !== undefined || journey === matches.yesterday,
-    shiftMin: getShiftMin(journey, schedDepTime),
+    isRunningToday: matches.today !== undefined || journey.scheduledJourney === matches.yesterday,
+    shiftMin: getShiftMin(journey.scheduledJourney, schedDepTime),
     leaveAt: formatInstant(leaveAtMs),
     delayedLeaveAt: delayedLeaveAtMs === undefined ? null : formatInstant(delayedLeaveAtMs),
     alternativeJourney: alternative ? buildJourney(alternative, state) : null,
     alternativeLeaveAt: alternative
-      ? formatInstant(getLeaveAtMs(alternative, accessTimeMin, state))
+      ? formatInstant(getLeaveAtMs(alternative, accessTimeMin))
       : null,
     closestJourney: null,
   };

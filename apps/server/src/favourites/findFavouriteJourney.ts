@@ -9,14 +9,14 @@ import {
 
 import { listDirectJourneys, listThroughJourneys } from '../journeys/listScheduledJourneys';
 import type { ScheduledJourney } from '../journeys/ScheduledJourney';
-import type { Schedule } from '../timetable/Schedule';
+import type { Schedule, ScheduledRun } from '../timetable/Schedule';
 import { findFavouriteStations } from './findFavouriteStations';
 import { getShiftMin } from './getShiftMin';
 
 /** Buses are renumbered between timetables, so a bus this close counts as the same trip. */
 const MAX_BUS_SHIFT_MIN = 5;
 
-/** Lists the date's journeys on the favourite's lines within 30 minutes: one for each first leg. */
+/** Lists the date's journeys on the favourite's lines that leave within 30 minutes of its time. */
 function listCandidates(
   schedule: Schedule,
   favouriteTrip: FavouriteTrip,
@@ -27,64 +27,61 @@ function listCandidates(
   if (!stationPair || !serviceDay) {
     return [];
   }
-  const { originId, destId } = stationPair;
-  const [firstLeg, onwardLeg] = favouriteTrip.legs;
   const savedMs = serviceDay.startMs + parseServiceTime(favouriteTrip.schedDepTime) * SECOND_MS;
   const maxShiftMs = MAX_TRIP_NUMBER_SHIFT_MIN * MINUTE_MS;
-
-  const directJourneys = listDirectJourneys(
-    schedule,
-    { originId, destId: onwardLeg ? schedule.hubStationId : destId },
-    { fromMs: savedMs - maxShiftMs, toMs: savedMs + maxShiftMs },
-  ).filter(
-    ({ legs: [{ run }] }) =>
-      run.serviceDate === serviceDate && run.trip.line.id === firstLeg.lineId,
+  const range = { fromMs: savedMs - maxShiftMs, toMs: savedMs + maxShiftMs };
+  const journeys =
+    favouriteTrip.legs.length === 1
+      ? listDirectJourneys(schedule, stationPair, range)
+      : listThroughJourneys(schedule, stationPair, range);
+  return journeys.filter(
+    ({ legs }) =>
+      legs[0].run.serviceDate === serviceDate &&
+      legs.every(({ run }, index) => run.trip.line.id === favouriteTrip.legs[index]?.lineId),
   );
-  if (!onwardLeg) {
-    return directJourneys;
-  }
-  return directJourneys
-    .map((inbound) => selectByOnwardLeg(listThroughJourneys(schedule, inbound, destId), onwardLeg))
-    .filter((journey) => journey !== undefined);
 }
 
-/** Of journeys that share their first leg, prefers the saved trip number, then the earliest. */
-function selectByOnwardLeg(
-  throughJourneys: ScheduledJourney[],
-  { lineId, tripNumber }: FavouriteTrip['legs'][number],
-): ScheduledJourney | undefined {
-  const journeysOnLine = throughJourneys.filter(({ legs }) => legs[1]?.run.trip.line.id === lineId);
-  return (
-    journeysOnLine.find(({ legs }) => legs[1]?.run.trip.tripNumber === tripNumber) ??
-    journeysOnLine[0]
-  );
+function hasSavedTripNumber(
+  { legs }: ScheduledJourney,
+  favouriteTrip: FavouriteTrip,
+  legIndex: number,
+): boolean {
+  return legs[legIndex]?.run.trip.tripNumber === favouriteTrip.legs[legIndex]?.tripNumber;
+}
+
+/** Times shift between dates, so this takes the exact time, else the number, else the nearest bus. */
+function findFirstRun(
+  candidates: ScheduledJourney[],
+  favouriteTrip: FavouriteTrip,
+): ScheduledRun | undefined {
+  const firstLegs = candidates
+    .map((journey) => ({
+      run: journey.legs[0].run,
+      distanceMin: Math.abs(getShiftMin(journey, favouriteTrip.schedDepTime)),
+      hasTripNumber: hasSavedTripNumber(journey, favouriteTrip, 0),
+    }))
+    .sort((first, second) => first.distanceMin - second.distanceMin);
+  const match =
+    firstLegs.find(({ distanceMin, hasTripNumber }) => distanceMin === 0 && hasTripNumber) ??
+    firstLegs.find(({ distanceMin }) => distanceMin === 0) ??
+    firstLegs.find(({ hasTripNumber }) => hasTripNumber) ??
+    firstLegs.find(
+      ({ run, distanceMin }) => run.trip.line.mode === 'bus' && distanceMin <= MAX_BUS_SHIFT_MIN,
+    );
+  return match?.run;
 }
 
 /**
- * Finds a favourite's journey on one service date, whatever its `daysOfWeek`. Times shift between
- * dates, so it matches the exact time, else the trip number, else the nearest bus.
+ * Finds a favourite's journey on one service date, whatever its `daysOfWeek`. A second leg is the
+ * one with the saved trip number, else the earliest.
  */
 export function findFavouriteJourney(
   schedule: Schedule,
   favouriteTrip: FavouriteTrip,
   serviceDate: CalendarDate,
 ): ScheduledJourney | undefined {
-  const candidates = listCandidates(schedule, favouriteTrip, serviceDate)
-    .map((journey) => {
-      const { trip } = journey.legs[0].run;
-      return {
-        journey,
-        distanceMin: Math.abs(getShiftMin(journey, favouriteTrip.schedDepTime)),
-        hasTripNumber: trip.tripNumber === favouriteTrip.legs[0].tripNumber,
-        isBus: trip.line.mode === 'bus',
-      };
-    })
-    .sort((first, second) => first.distanceMin - second.distanceMin);
-
-  const match =
-    candidates.find(({ distanceMin, hasTripNumber }) => distanceMin === 0 && hasTripNumber) ??
-    candidates.find(({ distanceMin }) => distanceMin === 0) ??
-    candidates.find(({ hasTripNumber }) => hasTripNumber) ??
-    candidates.find(({ distanceMin, isBus }) => isBus && distanceMin <= MAX_BUS_SHIFT_MIN);
-  return match?.journey;
+  const candidates = listCandidates(schedule, favouriteTrip, serviceDate);
+  const firstRun = findFirstRun(candidates, favouriteTrip);
+  const journeys = candidates.filter(({ legs }) => legs[0].run === firstRun);
+  return journeys.find((journey) => hasSavedTripNumber(journey, favouriteTrip, 1)) ?? journeys[0];
 }

@@ -23,7 +23,8 @@ function listAlternatives(
 ): LiveJourney[] {
   const readyAtMs = Math.max(state.nowMs, searchedAtMs);
   const journeysInWindow = listUsableJourneys(stationPair, readyAtMs, state).filter(
-    ({ arrivalMs }) => arrivalMs <= readyAtMs + ALTERNATIVES_WINDOW_MS,
+    ({ legs, arrivalMs }) =>
+      !legs[0].boarding.hasDeparted && arrivalMs <= readyAtMs + ALTERNATIVES_WINDOW_MS,
   );
   const journeysByDeparture = journeysInWindow
     .filter((journey) => !journeysInWindow.some((otherJourney) => dominates(otherJourney, journey)))
@@ -49,7 +50,7 @@ export function buildAlternativesResponse(
     ? listAlternatives({ originId, destId }, searchedAtMs, state)
     : [];
   return buildLiveResponse(state, {
-    journeys: alternatives.map(({ scheduledJourney }) => buildJourney(scheduledJourney, state)),
+    journeys: alternatives.map((journey) => buildJourney(journey, state)),
     isTimetablePublished,
   });
 }

@@ -4,8 +4,7 @@ import type { TimeRange } from '../time/TimeRange';
 import type { TransitState } from '../transit/TransitState';
 import type { JourneyCursor } from './JourneyCursor';
 import { type IndexedJourney, iterateJourneys, type JourneySearch } from './journeyIndex';
-import { resolveLiveJourney } from './resolveLiveJourney';
-import type { ScheduledJourney } from './ScheduledJourney';
+import { type LiveJourney, resolveLiveJourney } from './resolveLiveJourney';
 
 const PAGE_SIZE = 10;
 /** Spans the gap of a service that runs once a week. */
@@ -16,7 +15,7 @@ export interface PagedSearch extends JourneySearch {
 }
 
 interface JourneyPage {
-  journeys: ScheduledJourney[];
+  journeys: LiveJourney[];
   /** A cursor is null when its page would be empty. */
   earlierCursor: JourneyCursor | null;
   laterCursor: JourneyCursor | null;
@@ -71,7 +70,7 @@ export function getJourneyPage(
     listJourneysBeyond(search, nextCursor, 1, state).length > 0 ? nextCursor : null;
 
   return {
-    journeys: indexedJourneys.map(({ journey }) => journey),
+    journeys: indexedJourneys.map(({ journey }) => resolveLiveJourney(journey, state)),
     earlierCursor: keepUnlessEmpty({
       direction: 'earlier',
       timeMs: start.timeMs,

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@departure-tracker/domain';
+import { type Line, MINUTE_MS } from '@departure-tracker/domain';
 
 import { getLastCallIndex } from '../runs/scheduledCalls';
 import type { ScheduledJourney, ScheduledLeg } from './ScheduledJourney';
@@ -7,9 +7,7 @@ import type { ScheduledJourney, ScheduledLeg } from './ScheduledJourney';
 export const MIN_TRANSFER_MS = 5 * MINUTE_MS;
 export const MAX_TRANSFER_MS = 40 * MINUTE_MS;
 
-function isCorridorPair(firstLeg: ScheduledLeg, onwardLeg: ScheduledLeg): boolean {
-  const firstLine = firstLeg.run.trip.line;
-  const onwardLine = onwardLeg.run.trip.line;
+export function isCorridorPair(firstLine: Line, onwardLine: Line): boolean {
   return firstLine.id !== onwardLine.id && firstLine.corridor === onwardLine.corridor;
 }
 
@@ -32,7 +30,7 @@ export function joinAtHub(
   const transferMs = outbound.departureMs - inbound.arrivalMs;
   const isValidTransfer =
     transferMs >= (isSameVehicle ? 0 : MIN_TRANSFER_MS) && transferMs <= MAX_TRANSFER_MS;
-  if (!isValidTransfer || !isCorridorPair(firstLeg, onwardLeg)) {
+  if (!isValidTransfer || !isCorridorPair(firstLeg.run.trip.line, onwardLeg.run.trip.line)) {
     return undefined;
   }
   return {

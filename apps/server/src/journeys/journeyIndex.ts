@@ -29,6 +29,15 @@ export interface IndexedJourney {
   dominators: ScheduledJourney[];
 }
 
+function listDominators(
+  journey: ScheduledJourney,
+  journeysByDeparture: ScheduledJourney[],
+): ScheduledJourney[] {
+  const range = { fromMs: journey.departureMs, toMs: journey.arrivalMs };
+  const candidates = sliceByTime(journeysByDeparture, range, ({ departureMs }) => departureMs);
+  return candidates.filter((candidate) => dominates(candidate, journey));
+}
+
 function buildPartition(
   schedule: Schedule,
   search: JourneySearch,
@@ -40,7 +49,6 @@ function buildPartition(
     fromMs: startMs - MAX_JOURNEY_DURATION_MS,
     toMs: endMs + MAX_JOURNEY_DURATION_MS,
   });
-  const departures = journeys.map((journey) => ({ journey, timeMs: journey.departureMs }));
   const orderedJourneys = journeys
     .filter((journey) => journey[orderBy] >= startMs && journey[orderBy] < endMs)
     .sort(
@@ -54,9 +62,7 @@ function buildPartition(
       journey,
       timeMs: journey[orderBy],
       tieIndex: previous?.timeMs === journey[orderBy] ? previous.tieIndex + 1 : 0,
-      dominators: sliceByTime(departures, { fromMs: journey.departureMs, toMs: journey.arrivalMs })
-        .map((departure) => departure.journey)
-        .filter((otherJourney) => dominates(otherJourney, journey)),
+      dominators: listDominators(journey, journeys),
     });
   }
   return partition;
@@ -85,7 +91,8 @@ export function* iterateJourneys(
   const lastIndex = Math.floor(range.toMs / PARTITION_MS);
   for (let offset = 0; offset <= lastIndex - firstIndex; offset += 1) {
     const index = order === 'ascending' ? firstIndex + offset : lastIndex - offset;
-    const indexedJourneys = sliceByTime(getPartition(schedule, search, index), range);
+    const partition = getPartition(schedule, search, index);
+    const indexedJourneys = sliceByTime(partition, range, ({ timeMs }) => timeMs);
     yield* order === 'ascending' ? indexedJourneys : indexedJourneys.reverse();
   }
 }

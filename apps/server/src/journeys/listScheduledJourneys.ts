@@ -1,8 +1,9 @@
 import { listScheduledCalls } from '../runs/scheduledCalls';
+import { sliceByTime } from '../time/sliceByTime';
 import type { TimeRange } from '../time/TimeRange';
 import type { Schedule } from '../timetable/Schedule';
 import { findDirectJourney } from './findDirectJourney';
-import { joinAtHub, MAX_TRANSFER_MS } from './joinAtHub';
+import { isCorridorPair, joinAtHub, MAX_TRANSFER_MS } from './joinAtHub';
 import type { ScheduledJourney, StationPair } from './ScheduledJourney';
 
 /** Lists, by departure, the one-leg journeys that depart within `range`. */
@@ -14,6 +15,7 @@ export function listDirectJourneys(
   const journeys: ScheduledJourney[] = [];
   for (const { run, callIndex } of listScheduledCalls(schedule, originId, 'departures', range)) {
     const journey = findDirectJourney(run, originId, destId);
+    // A run that calls at the origin twice makes one journey.
     if (journey?.legs[0].boardingIndex === callIndex) {
       journeys.push(journey);
     }
@@ -21,19 +23,37 @@ export function listDirectJourneys(
   return journeys;
 }
 
-/** Lists, by onward departure, the two-leg journeys that begin with `inbound`, a journey to the hub. */
+/** Lists the two-leg journeys that depart within `range`, by departure and then onward departure. */
 export function listThroughJourneys(
   schedule: Schedule,
-  inbound: ScheduledJourney,
-  destId: string,
+  { originId, destId }: StationPair,
+  range: TimeRange,
 ): ScheduledJourney[] {
-  return listDirectJourneys(
+  const { hubStationId, lines } = schedule;
+  if (originId === hubStationId || destId === hubStationId) {
+    return [];
+  }
+  const inboundJourneys = listDirectJourneys(
     schedule,
-    { originId: schedule.hubStationId, destId },
-    { fromMs: inbound.arrivalMs, toMs: inbound.arrivalMs + MAX_TRANSFER_MS },
-  )
-    .map((outbound) => joinAtHub(inbound, outbound))
-    .filter((journey) => journey !== undefined);
+    { originId, destId: hubStationId },
+    range,
+  ).filter(({ legs }) => lines.some((line) => isCorridorPair(legs[0].run.trip.line, line)));
+  if (inboundJourneys.length === 0) {
+    return [];
+  }
+
+  const hubArrivalsMs = inboundJourneys.map(({ arrivalMs }) => arrivalMs);
+  const outboundJourneys = listDirectJourneys(
+    schedule,
+    { originId: hubStationId, destId },
+    { fromMs: Math.min(...hubArrivalsMs), toMs: Math.max(...hubArrivalsMs) + MAX_TRANSFER_MS },
+  );
+  return inboundJourneys.flatMap((inbound) => {
+    const transferRange = { fromMs: inbound.arrivalMs, toMs: inbound.arrivalMs + MAX_TRANSFER_MS };
+    return sliceByTime(outboundJourneys, transferRange, ({ departureMs }) => departureMs)
+      .map((outbound) => joinAtHub(inbound, outbound))
+      .filter((journey) => journey !== undefined);
+  });
 }
 
 /** Lists, by departure, every direct and through-hub journey that departs within `range`. */
@@ -42,14 +62,7 @@ export function listScheduledJourneys(
   stationPair: StationPair,
   range: TimeRange,
 ): ScheduledJourney[] {
-  const { originId, destId } = stationPair;
-  const { hubStationId } = schedule;
-  const directJourneys = listDirectJourneys(schedule, stationPair, range);
-  if (originId === hubStationId || destId === hubStationId) {
-    return directJourneys;
-  }
-  const inboundJourneys = listDirectJourneys(schedule, { originId, destId: hubStationId }, range);
-  return directJourneys
-    .concat(inboundJourneys.flatMap((inbound) => listThroughJourneys(schedule, inbound, destId)))
+  return listDirectJourneys(schedule, stationPair, range)
+    .concat(listThroughJourneys(schedule, stationPair, range))
     .sort((first, second) => first.departureMs - second.departureMs);
 }

@@ -36,8 +36,7 @@ export function listUsableJourneys(
   for (const { journey } of candidates) {
     const liveJourney = resolveLiveJourney(journey, state);
     const [{ boarding }] = liveJourney.legs;
-    const canBoard = !boarding.hasDeparted && getEarliestDepartureMs(boarding) >= readyAtMs;
-    if (canBoard && isUsable(liveJourney)) {
+    if (getEarliestDepartureMs(boarding) >= readyAtMs && isUsable(liveJourney)) {
       usableJourneys.push(liveJourney);
     }
   }

@@ -42,7 +42,7 @@ function resolveLiveLeg(leg: ScheduledLeg, state: TransitState): LiveLeg {
   const progress = getProgress({
     isCancelled: liveRun.isCancelled,
     hasStarted,
-    isCompleted: alighting.isArrivalObserved || (hasStarted && alighting.isReached),
+    isCompleted: hasStarted && alighting.isReached,
     delaySeconds: hasStarted ? alighting.arrivalDelaySeconds : boarding.departureDelaySeconds,
   });
   return { liveRun, boarding, alighting, progress };

@@ -2,27 +2,26 @@ import { DAY_MS, SECOND_MS } from '@departure-tracker/domain';
 
 import { memoizeByObject } from '../cache/memoizeByObject';
 import { getStaleSinceMs } from '../realtime/getStaleSinceMs';
-import type { RealtimeSnapshot } from '../realtime/RealtimeSnapshot';
+import type { RealtimeSnapshot, RunPrediction } from '../realtime/RealtimeSnapshot';
 import type { Schedule } from '../timetable/Schedule';
 import type { TransitState } from '../transit/TransitState';
 import { listScheduledCalls } from './scheduledCalls';
 
-/** Bounds the work of every query when a feed reports an absurd delay. */
-const MAX_DELAY_MS = DAY_MS;
-
-const getMaxPredictedDelayMs = memoizeByObject((snapshot: RealtimeSnapshot) => {
-  let maxDelaySeconds = 0;
-  for (const { calls } of snapshot.predictionsByRunKey.values()) {
-    for (const call of calls) {
-      maxDelaySeconds = Math.max(
-        maxDelaySeconds,
-        call.arrivalDelaySeconds ?? 0,
-        call.departureDelaySeconds ?? 0,
-      );
+const getMaxPredictedDelayMs = memoizeByObject(
+  (predictions: ReadonlyMap<string, RunPrediction>) => {
+    let maxDelaySeconds = 0;
+    for (const { calls } of predictions.values()) {
+      for (const call of calls) {
+        maxDelaySeconds = Math.max(
+          maxDelaySeconds,
+          call.arrivalDelaySeconds ?? 0,
+          call.departureDelaySeconds ?? 0,
+        );
+      }
     }
-  }
-  return maxDelaySeconds * SECOND_MS;
-});
+    return maxDelaySeconds * SECOND_MS;
+  },
+);
 
 /** The earliest scheduled departure that the hub's platform feed lists, or Infinity. */
 const getFirstListedDepartureMs = memoizeByObject((schedule: Schedule) =>
@@ -30,8 +29,8 @@ const getFirstListedDepartureMs = memoizeByObject((schedule: Schedule) =>
     const assignments = snapshot.platformsByStationId.get(schedule.hubStationId);
     const listedAtMs = snapshot.feedStates.hubPlatforms?.timestampMs ?? snapshot.createdAtMs;
     const departures = listScheduledCalls(schedule, schedule.hubStationId, 'departures', {
-      fromMs: listedAtMs - MAX_DELAY_MS,
-      toMs: listedAtMs + MAX_DELAY_MS,
+      fromMs: listedAtMs - DAY_MS,
+      toMs: listedAtMs + DAY_MS,
     });
     return departures.find(({ run }) => assignments?.get(run.key)?.isListed)?.timeMs ?? Infinity;
   }),
@@ -44,5 +43,5 @@ const getFirstListedDepartureMs = memoizeByObject((schedule: Schedule) =>
 export function getMaxDelayMs({ schedule, snapshot, nowMs }: TransitState): number {
   const canHoldRuns = getStaleSinceMs(snapshot, 'hubPlatforms', nowMs) === null;
   const maxHoldMs = canHoldRuns ? nowMs - getFirstListedDepartureMs(schedule)(snapshot) : 0;
-  return Math.min(MAX_DELAY_MS, Math.max(getMaxPredictedDelayMs(snapshot), maxHoldMs));
+  return Math.max(getMaxPredictedDelayMs(snapshot.predictionsByRunKey), maxHoldMs);
 }

@@ -1,5 +1,6 @@
-import { SECOND_MS } from '@departure-tracker/domain';
+import { DELAYED_THRESHOLD_MIN, SECOND_MS } from '@departure-tracker/domain';
 
+import type { CallPrediction } from '../realtime/RealtimeSnapshot';
 import type { Call } from '../timetable/Timetable';
 import type { LiveRun } from './resolveLiveRun';
 import { getCall, getScheduledArrivalMs, getScheduledDepartureMs } from './scheduledCalls';
@@ -23,14 +24,23 @@ export interface LiveCall {
   hasDeparted: boolean;
 }
 
+/** Finds the call's prediction, unless another feed has made it void. */
+function findValidPrediction(liveRun: LiveRun, callIndex: number): CallPrediction | undefined {
+  const prediction = liveRun.prediction?.calls[callIndex];
+  if (liveRun.isCancelled) {
+    return prediction?.isArrivalObserved ? prediction : undefined;
+  }
+  // A held train can leave the trip updates. Its last delay stays, but it is no longer on time.
+  const isRetainedAtHold = callIndex === liveRun.heldCallIndex && !prediction?.isListed;
+  const isDelayed = (prediction?.departureDelaySeconds ?? 0) >= DELAYED_THRESHOLD_MIN * 60;
+  return isRetainedAtHold && !isDelayed ? undefined : prediction;
+}
+
 export function resolveLiveCall(liveRun: LiveRun, callIndex: number): LiveCall {
   const { run, nowMs, isCancelled, estimatedDelaySeconds, heldCallIndex } = liveRun;
   const call = getCall(run, callIndex);
-  const feedPrediction = liveRun.prediction?.calls[callIndex];
-  const isArrivalObserved = feedPrediction?.isArrivalObserved ?? false;
-  // A cancellation voids a run's predictions, but not the arrivals that preceded it.
-  const prediction = isCancelled && !isArrivalObserved ? undefined : feedPrediction;
-
+  const prediction = findValidPrediction(liveRun, callIndex);
+  const isArrivalObserved = prediction?.isArrivalObserved ?? false;
   const arrivalDelaySeconds = prediction?.arrivalDelaySeconds ?? estimatedDelaySeconds;
   const departureDelaySeconds = prediction?.departureDelaySeconds ?? estimatedDelaySeconds;
   const arrivalMs = getScheduledArrivalMs(run, callIndex) + (arrivalDelaySeconds ?? 0) * SECOND_MS;

@@ -35,7 +35,7 @@ export function listScheduledCalls(
       kind === 'departures'
         ? serviceDay.listDepartures(stationId)
         : serviceDay.listArrivals(stationId);
-    scheduledCalls = scheduledCalls.concat(sliceByTime(callsOfDay, range));
+    scheduledCalls = scheduledCalls.concat(sliceByTime(callsOfDay, range, ({ timeMs }) => timeMs));
   }
   // Service days overlap after midnight.
   return scheduledCalls.sort((first, second) => first.timeMs - second.timeMs);

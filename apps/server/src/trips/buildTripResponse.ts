@@ -30,7 +30,7 @@ export function buildTripResponse(reference: JourneyReference, state: TransitSta
   return buildLiveResponse(state, {
     tripRun: buildTripRun(firstLeg.run, state),
     onwardTripRun: onwardLeg ? buildTripRun(onwardLeg.run, state) : null,
-    journey: buildJourney(journey, state),
+    journey: buildJourney(liveJourney, state),
     alerts: listJourneyAlerts(journey, state, getAlertRange(liveJourney, state.nowMs)),
     vehiclePosition: findVehiclePosition(liveJourney.currentLeg.liveRun) ?? null,
     schedDepTime,

@@ -1,37 +1,42 @@
-import type { VehiclePosition, VehiclesResponse } from '@departure-tracker/domain';
+import { SECOND_MS, type VehiclePosition, type VehiclesResponse } from '@departure-tracker/domain';
 
 import { memoizeByObject } from '../cache/memoizeByObject';
-import type { RealtimeSnapshot } from '../realtime/RealtimeSnapshot';
+import { ScheduleCache } from '../cache/ScheduleCache';
 import { findRunByKey } from '../realtime/runMatching';
 import { buildLiveResponse } from '../runs/buildLiveResponse';
 import { resolveLiveRun } from '../runs/resolveLiveRun';
-import type { Schedule } from '../timetable/Schedule';
 import type { TransitState } from '../transit/TransitState';
 import { findVehiclePosition } from './findVehiclePosition';
 
-/** The runs that have a position, by start time. */
-const listLocatedRuns = memoizeByObject((schedule: Schedule) =>
-  memoizeByObject((snapshot: RealtimeSnapshot) =>
-    Array.from(snapshot.vehiclesByRunKey.keys(), (runKey) => findRunByKey(schedule, runKey))
-      .filter((run) => run !== undefined)
-      .sort((first, second) => first.startMs - second.startMs),
-  ),
-);
+/** Every rider gets the same list, so it is built once per snapshot and second. */
+const getCacheOfSnapshot = memoizeByObject(() => new ScheduleCache<VehiclePosition[]>(1));
 
 function hasEnded({ status }: VehiclePosition): boolean {
   return status === 'completed' || status === 'cancelled';
 }
 
-export function buildVehiclesResponse(state: TransitState): VehiclesResponse {
+function listVehiclePositions(state: TransitState): VehiclePosition[] {
+  const positionsByStartTime = [...state.snapshot.vehiclesByRunKey.keys()]
+    .flatMap((runKey) => findRunByKey(state.schedule, runKey) ?? [])
+    .sort((first, second) => first.startMs - second.startMs)
+    .flatMap((run) => findVehiclePosition(resolveLiveRun(run, state)) ?? []);
+
   // A feed can list a vehicle on its next run too. It is shown on the first that has not ended.
   const positionsByVehicleId = new Map<string, VehiclePosition>();
-  for (const run of listLocatedRuns(state.schedule)(state.snapshot)) {
-    const position = findVehiclePosition(resolveLiveRun(run, state));
-    const earlierPosition = position && positionsByVehicleId.get(position.vehicleId);
-    if (position && (!earlierPosition || hasEnded(earlierPosition))) {
+  for (const position of positionsByStartTime) {
+    const earlierPosition = positionsByVehicleId.get(position.vehicleId);
+    if (!earlierPosition || hasEnded(earlierPosition)) {
       positionsByVehicleId.set(position.vehicleId, position);
     }
   }
-  const vehiclePositions = [...positionsByVehicleId.values()];
+  return [...positionsByVehicleId.values()];
+}
+
+export function buildVehiclesResponse(state: TransitState): VehiclesResponse {
+  const vehiclePositions = getCacheOfSnapshot(state.snapshot).getOrCompute(
+    state.schedule,
+    [Math.floor(state.nowMs / SECOND_MS)],
+    () => listVehiclePositions(state),
+  );
   return buildLiveResponse(state, { vehiclePositions }, ['vehiclePositions', 'tripUpdates']);
 }
