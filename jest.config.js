@@ -22,11 +22,12 @@ const reactNativeProject = {
     '\\.mjs$': ['babel-jest', { configFile: './apps/mobile/babel.config.js' }],
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|immer|react-redux|lucide-react-native)/)',
+    'node_modules/(?!(@notifee|@rnmapbox|@sentry/react-native|@react-native[^/]*|react-native[^/]*|immer|react-redux|lucide-react-native)/)',
   ],
 };
 
 module.exports = {
+  globalSetup: '<rootDir>/apps/server/test/support/globalSetup.ts',
   testTimeout: 60_000,
   projects: [
     {

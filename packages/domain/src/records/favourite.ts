@@ -22,7 +22,12 @@ export const favouriteSchema = z.object({
   originId: idSchema,
   destId: idSchema,
   schedDepTime: serviceTimeSchema,
-  legs: z.tuple([favouriteLegSchema], favouriteLegSchema).check(z.maxLength(2)),
+  // The array refuses a long list without reading it; the tuple types the first leg as present.
+  legs: z
+    .array(favouriteLegSchema)
+    .min(1)
+    .max(2)
+    .pipe(z.tuple([favouriteLegSchema], favouriteLegSchema)),
   daysOfWeek: z.array(dayOfWeekSchema).min(1).max(7),
   alertsOn: z.boolean(),
   accessTimeMin: z

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { calendarDateSchema, idSchema, instantSchema } from './primitives';
 
+/** A run this late or later is delayed. */
+export const DELAYED_THRESHOLD_MIN = 5;
+
 export const tripStatusSchema = z.enum([
   'scheduled',
   'running',
