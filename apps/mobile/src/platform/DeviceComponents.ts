@@ -8,7 +8,6 @@ export interface IconProps {
   name: IconName;
   size: number;
   colour: string;
-  isFilled?: boolean;
 }
 
 export interface SwipeRowProps {

@@ -1,13 +1,14 @@
-import type { BoardKind, JourneyReference, Station } from '@departure-tracker/domain';
+import type {
+  AlternativesQuery,
+  BoardKind,
+  JourneyReference,
+  JourneysQuery,
+  Station,
+  VehiclePosition,
+} from '@departure-tracker/domain';
 
 /** A search as the rider entered it. Without `date` and `time` it starts now. */
-export interface TripSearch {
-  originId: string;
-  destId: string;
-  date?: string;
-  time?: string;
-  arriveBy?: boolean;
-}
+export type TripSearch = Omit<JourneysQuery, 'cursor'>;
 
 type NoProps = Record<string, never>;
 
@@ -19,13 +20,13 @@ export interface ScreenPropsByName {
   StationBoard: { stationId: string; initialKind?: BoardKind };
   StationSearch: { title: string; onSelect: (station: Station) => void };
   TripFinder: { initialSearch?: TripSearch };
-  Alternatives: { search: TripSearch };
+  Alternatives: { search: AlternativesQuery };
   TripDetail: { journeyReference: JourneyReference };
-  /** Edits the favourite with `favouriteId`, or creates one for `journeyReference`. */
+  /** `favouriteId` edits a favourite, `journeyReference` creates one, and both replace its trip. */
   FavouriteSetup: { journeyReference?: JourneyReference; favouriteId?: string };
   Favourites: NoProps;
   History: NoProps;
-  Map: { focusedRunKey?: string };
+  Map: { focusedVehicle?: VehiclePosition };
   Settings: NoProps;
 }
 

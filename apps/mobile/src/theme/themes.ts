@@ -23,6 +23,9 @@ const lightColours = {
   dangerSurface: '#FDE4E1',
   highlight: '#FFB955',
   onHighlight: '#11151C',
+  switchOn: '#0B57D0',
+  switchOff: '#8791A3',
+  white: '#FFFFFF',
 };
 
 const darkColours: typeof lightColours = {
@@ -45,6 +48,9 @@ const darkColours: typeof lightColours = {
   dangerSurface: '#401B19',
   highlight: '#FFB955',
   onHighlight: '#11151C',
+  switchOn: '#4C8DF6',
+  switchOff: '#667185',
+  white: '#FFFFFF',
 };
 
 const lightTheme = createTheme({
@@ -56,6 +62,9 @@ const lightTheme = createTheme({
     display: { fontSize: 34, fontWeight: '700', letterSpacing: -0.5 },
     title: { fontSize: 20, fontWeight: '700' },
     time: { fontSize: 21, fontWeight: '700', fontVariant: ['tabular-nums'] },
+    smallTime: { fontSize: 17, fontWeight: '700', fontVariant: ['tabular-nums'] },
+    platform: { fontSize: 18, fontWeight: '700' },
+    rowTitle: { fontSize: 17, fontWeight: '500' },
     heading: { fontSize: 17, fontWeight: '600' },
     label: { fontSize: 15, fontWeight: '600' },
     detail: { color: 'textMuted', fontSize: 15 },
