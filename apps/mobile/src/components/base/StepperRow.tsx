@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { Box } from './Box';
+import { IconButton } from './IconButton';
+import { LIST_ROW_LAYOUT } from './ListRow';
+import { Row } from './Row';
+import { RowLabel, type RowLabelProps } from './RowLabel';
+import { Text } from './Text';
+
+interface StepperRowProps extends RowLabelProps {
+  valueMin: number;
+  range: { min: number; max: number };
+  stepMin: number;
+  onChange: (valueMin: number) => void;
+}
+
+/** Edits a number of minutes. It cannot produce a value outside `range`. */
+export function StepperRow({
+  label,
+  description,
+  valueMin,
+  range,
+  stepMin,
+  onChange,
+}: StepperRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <Box {...LIST_ROW_LAYOUT} flexWrap={isLargeText ? 'wrap' : 'nowrap'}>
+      <RowLabel label={label} description={description} />
+      <Row backgroundColor="surfaceMuted" borderRadius="m">
+        <IconButton
+          icon="minus"
+          label={`Decrease ${label.toLowerCase()}`}
+          disabled={valueMin <= range.min}
+          backgroundColor="surfaceMuted"
+          onPress={() => onChange(Math.max(range.min, valueMin - stepMin))}
+        />
+        <Text
+          variant="label"
+          aria-live="polite"
+          aria-label={`${valueMin} minutes`}
+          textAlign="center"
+          minWidth={56}
+        >
+          {valueMin} min
+        </Text>
+        <IconButton
+          icon="plus"
+          label={`Increase ${label.toLowerCase()}`}
+          disabled={valueMin >= range.max}
+          backgroundColor="surfaceMuted"
+          onPress={() => onChange(Math.min(range.max, valueMin + stepMin))}
+        />
+      </Row>
+    </Box>
+  );
+}

@@ -1,0 +1,52 @@
+import { ThemeProvider } from '@shopify/restyle';
+import { createContext, type ReactNode, useMemo } from 'react';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { useToday } from '../../hooks/useToday';
+import { useNetwork } from '../../network/NetworkContext';
+import type { DisplayContext } from '../../presentation/DisplayContext';
+import type { Freshness } from '../../presentation/Freshness';
+import { createGreyedTheme } from '../../theme/createGreyedTheme';
+import { useTheme } from '../../theme/useTheme';
+import type { LiveQuery } from './LiveQuery';
+
+const Context = createContext<DisplayContext | undefined>(undefined);
+
+export function useDisplayContext(): DisplayContext {
+  return useRequiredContext(Context, 'DisplayContext');
+}
+
+function getFreshness({ data, isError, isStale }: LiveQuery, isOnline: boolean): Freshness {
+  if (data && (!isOnline || isError || isStale)) {
+    return 'cached';
+  }
+  return data?.staleSince === null ? 'live' : 'stale';
+}
+
+/** Tells its children how current the data of `query` is, and greys them when it is cached. */
+export function FreshnessProvider({
+  query,
+  children,
+}: {
+  query: LiveQuery;
+  children: ReactNode;
+}): ReactNode {
+  const freshness = getFreshness(query, useIsOnline());
+  const network = useNetwork();
+  const today = useToday();
+  const baseTheme = useTheme();
+  const displayContext = useMemo(
+    () => ({ network, freshness, today }),
+    [network, freshness, today],
+  );
+  const theme = useMemo(
+    () => (freshness === 'cached' ? createGreyedTheme(baseTheme) : baseTheme),
+    [baseTheme, freshness],
+  );
+  return (
+    <Context value={displayContext}>
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+    </Context>
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  formatClockTime,
+  getAlightingStop,
+  getBoardingStop,
+  type Journey,
+  type Mode,
+} from '@departure-tracker/domain';
+
+import type { DisplayContext } from './DisplayContext';
+import { joinDetails, joinSpokenText } from './joinText';
+import { formatJourneyCaveats } from './RunDisplay';
+import { getSearchResultStatus, type StatusLabel } from './StatusLabel';
+import { formatOtherDay, getMinutesBetween, getTimeDisplay } from './TimeDisplay';
+
+interface SearchResultDisplay {
+  departureTime: string;
+  arrivalTime: string;
+  durationMin: number;
+  mode: Mode;
+  connection: string;
+  /** Undefined for a future date, which has the schedule only. */
+  status: StatusLabel | undefined;
+  detail: string;
+  spokenText: string;
+}
+
+function formatConnection(journey: Journey, mode: Mode): string {
+  if (journey.legs.length === 1) {
+    return 'Direct';
+  }
+  return journey.isSameVehicle ? `Same ${mode}` : '1 change';
+}
+
+export function getSearchResultDisplay(
+  journey: Journey,
+  context: DisplayContext,
+): SearchResultDisplay {
+  const { network, today, freshness } = context;
+  const [firstLeg] = journey.legs;
+  const { mode } = network.getLine(firstLeg.lineId);
+  const departure = getTimeDisplay(getBoardingStop(journey), 'departure', context);
+  const arrival = getTimeDisplay(getAlightingStop(journey), 'arrival', context);
+  const durationMin = getMinutesBetween(departure.expectedAt, arrival.expectedAt);
+  const connection = formatConnection(journey, mode);
+  const status =
+    firstLeg.serviceDate > today ? undefined : getSearchResultStatus(journey, freshness);
+  const details = [
+    formatOtherDay(journey.departAt, context),
+    departure.time !== departure.scheduledTime && `Scheduled for ${departure.scheduledTime}`,
+    formatJourneyCaveats(journey),
+    journey.onwardArriveAt &&
+      `Next ${mode} arrives ${formatClockTime(journey.onwardArriveAt, network.region.timeZone)}`,
+    getBoardingStop(journey).stopName,
+  ];
+  return {
+    departureTime: departure.time,
+    arrivalTime: arrival.time,
+    durationMin,
+    mode,
+    connection,
+    status,
+    detail: joinDetails(...details),
+    spokenText: joinSpokenText(
+      `${departure.time} ${mode}`,
+      `arrives ${arrival.time}`,
+      `${durationMin} minutes`,
+      connection.toLowerCase(),
+      status?.spokenText,
+      ...details,
+    ),
+  };
+}

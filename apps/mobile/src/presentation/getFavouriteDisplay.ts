@@ -1,0 +1,77 @@
+import {
+  DAY_MS,
+  type Favourite,
+  type FavouriteTrip,
+  formatServiceTime,
+  getLocalDate,
+  type NextRun,
+  parseServiceTime,
+  SECOND_MS,
+} from '@departure-tracker/domain';
+
+import type { DisplayContext } from './DisplayContext';
+import { formatDate } from './formatDate';
+import { formatDaysOfWeek } from './formatDaysOfWeek';
+import { joinDetails } from './joinText';
+import { appendDetail, formatRoute, getJourneyDisplay, type RunDisplay } from './RunDisplay';
+import { createStatusLabel } from './StatusLabel';
+
+/** Describes a timetable change, such as "2 min earlier"; undefined when there is none. */
+export function formatShift(shiftMin: number): string | undefined {
+  return shiftMin === 0
+    ? undefined
+    : `${Math.abs(shiftMin)} min ${shiftMin < 0 ? 'earlier' : 'later'}`;
+}
+
+/** Converts a service time such as "24:20" to the clock time "00:20". */
+export function formatSavedTime(schedDepTime: string): string {
+  return formatServiceTime(parseServiceTime(schedDepTime) % (DAY_MS / SECOND_MS));
+}
+
+/** Describes a favourite from its saved fields alone. */
+function getSavedTripDisplay(trip: FavouriteTrip, { network }: DisplayContext): RunDisplay {
+  const time = formatSavedTime(trip.schedDepTime);
+  const route = formatRoute(trip.originId, trip.destId, network);
+  return {
+    event: 'departure',
+    time,
+    scheduledTime: time,
+    line: network.getLine(trip.legs[0].lineId),
+    branch: null,
+    title: route,
+    spokenTitle: `from ${route}`,
+    status: createStatusLabel('scheduled', 'No status yet', 'neutral'),
+    detail: '',
+    platform: undefined,
+  };
+}
+
+/** `nextRun` is undefined until the server has answered for this favourite. */
+export function getFavouriteDisplay(
+  favourite: Favourite,
+  nextRun: NextRun | undefined,
+  context: DisplayContext,
+): RunDisplay {
+  if (!nextRun) {
+    return appendDetail(
+      getSavedTripDisplay(favourite, context),
+      formatDaysOfWeek(favourite.daysOfWeek),
+    );
+  }
+  if (!nextRun.journey) {
+    return {
+      ...getSavedTripDisplay(favourite, context),
+      status: createStatusLabel('notRunning', 'Not in the timetable', 'warning'),
+    };
+  }
+  const display = getJourneyDisplay(nextRun.journey, 'departure', context);
+  const date = getLocalDate(nextRun.journey.departAt, context.network.region.timeZone);
+  const day = formatDate(date, context.today);
+  const shift = formatShift(nextRun.shiftMin);
+  if (!nextRun.isRunningToday) {
+    const status = createStatusLabel('notRunning', 'Not running today', 'neutral');
+    return { ...display, status, detail: joinDetails(`Next: ${day}`, shift), platform: undefined };
+  }
+  const isToday = date === context.today;
+  return appendDetail(display, isToday && shift ? `${shift} today` : joinDetails(day, shift));
+}
