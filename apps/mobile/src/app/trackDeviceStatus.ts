@@ -1,0 +1,35 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import type { PermissionName, Unsubscribe } from '../platform/Device';
+import { setPermission, updateRuntime } from '../store/runtimeSlice';
+import type { App } from './createApp';
+
+/** Reports connectivity, foreground state and permissions to the store and to TanStack Query. */
+export function trackDeviceStatus({ device, store }: App): Unsubscribe {
+  function refreshPermission(name: PermissionName): void {
+    device.permissions
+      .checkPermission(name)
+      .then((status) => store.dispatch(setPermission({ name, status })))
+      .catch((error: unknown) => device.monitoring.captureError(error));
+  }
+
+  const stopObservingConnectivity = device.connectivity.subscribe((isOnline) => {
+    store.dispatch(updateRuntime({ isOnline }));
+    onlineManager.setOnline(isOnline);
+  });
+
+  const stopObservingLifecycle = device.lifecycle.subscribe((isForeground) => {
+    store.dispatch(updateRuntime({ isForeground }));
+    focusManager.setFocused(isForeground);
+    // The rider can change a permission in system settings while the app is in the background.
+    if (isForeground) {
+      refreshPermission('location');
+      refreshPermission('notifications');
+    }
+  });
+
+  return () => {
+    stopObservingConnectivity();
+    stopObservingLifecycle();
+  };
+}

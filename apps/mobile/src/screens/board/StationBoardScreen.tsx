@@ -1,0 +1,37 @@
+import { type ReactNode, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { useScreenTitle } from '../../navigation/useScreenTitle';
+import { useTopBarButton } from '../../navigation/useTopBarButton';
+import { useNetwork } from '../../network/NetworkContext';
+import type { ScreenPropsByName } from '../../platform/Navigation';
+import { updatePrefs } from '../../store/prefsSlice';
+import { useAppSelector } from '../../store/useAppSelector';
+import { Board } from './Board';
+
+const WINDOW_MIN = 120;
+
+export function StationBoardScreen({
+  stationId,
+  initialKind = 'departures',
+}: ScreenPropsByName['StationBoard']): ReactNode {
+  const dispatch = useDispatch();
+  const [kind, setKind] = useState(initialKind);
+  const isHome = useAppSelector((state) => state.prefs.homeStationId === stationId);
+
+  useScreenTitle(useNetwork().getStationName(stationId));
+  useTopBarButton({
+    icon: isHome ? 'star-filled' : 'star',
+    accessibilityLabel: isHome ? 'Remove as home station' : 'Set as home station',
+    onPress: () => dispatch(updatePrefs({ homeStationId: isHome ? null : stationId })),
+  });
+
+  return (
+    <Board
+      stationId={stationId}
+      kind={kind}
+      onChangeKind={setKind}
+      boardQuery={{ windowMin: WINDOW_MIN }}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { Favourite, NextRun } from '@departure-tracker/domain';
+import { memo, type ReactNode } from 'react';
+
+import { LinkRow } from '../../components/base/LinkRow';
+import { Section } from '../../components/base/Section';
+import { FreshnessProvider, useDisplayContext } from '../../components/live/FreshnessProvider';
+import { RunRow } from '../../components/transit/RunRow';
+import { useNavigator } from '../../navigation/ScreenContext';
+import { useOpenJourney } from '../../navigation/useOpenJourney';
+import { getFavouriteDisplay } from '../../presentation/getFavouriteDisplay';
+import { findNextRun, useNextRunsQuery } from '../../queries/useNextRunsQuery';
+import { useAppSelector } from '../../store/useAppSelector';
+import { findLeadingRun } from './findLeadingRun';
+import { LeaveCard } from './LeaveCard';
+
+interface NextRunRowProps {
+  favourite: Favourite;
+  nextRun: NextRun | undefined;
+}
+
+const NextRunRow = memo(function NextRunRow({ favourite, nextRun }: NextRunRowProps): ReactNode {
+  const navigator = useNavigator();
+  const openJourney = useOpenJourney();
+  const display = getFavouriteDisplay(favourite, nextRun, useDisplayContext());
+  const journey = nextRun?.journey;
+  return (
+    <RunRow
+      runDisplay={display}
+      hasStatusChip
+      onPress={() => (journey ? openJourney(journey) : navigator.resetToTab('Favourites'))}
+    />
+  );
+});
+
+/** The leave-time card for the next favourite, then the next run of each other favourite. */
+export function FavouritesSection(): ReactNode {
+  const navigator = useNavigator();
+  const favourites = useAppSelector((state) => state.favourites);
+  const query = useNextRunsQuery();
+
+  if (favourites.length === 0) {
+    return (
+      <Section title="Favourites">
+        <LinkRow
+          icon="star"
+          label="No favourites yet"
+          description="Find your regular trip to see when to leave."
+          onPress={() => navigator.resetToTab('TripFinder')}
+        />
+      </Section>
+    );
+  }
+  const leadingRun = query.data && findLeadingRun(favourites, query.data);
+  const otherFavourites = favourites.filter(({ id }) => id !== leadingRun?.favouriteId);
+  return (
+    <FreshnessProvider query={query}>
+      {leadingRun && <LeaveCard nextRun={leadingRun} />}
+      {otherFavourites.length > 0 && (
+        <Section title="Favourites">
+          {otherFavourites.map((favourite) => (
+            <NextRunRow
+              key={favourite.id}
+              favourite={favourite}
+              nextRun={findNextRun(query.data, favourite.id)}
+            />
+          ))}
+        </Section>
+      )}
+    </FreshnessProvider>
+  );
+}
