@@ -1,8 +1,8 @@
 import { formatClockTime } from '@departure-tracker/domain';
 
 import { findAlternativeJourney } from '../../favourites/findAlternativeJourney';
-import { buildJourney } from '../../journeys/buildJourney';
-import { type LiveJourney, resolveLiveJourney } from '../../journeys/resolveLiveJourney';
+import { findOnwardJourney } from '../../journeys/findOnwardJourney';
+import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import type { TransitState } from '../../transit/TransitState';
 
 function isRiderOnBoard({ legs: [{ liveRun, boarding }] }: LiveJourney): boolean {
@@ -14,17 +14,10 @@ function findSoonerJourney(
   accessTimeMin: number,
   state: TransitState,
 ): LiveJourney | undefined {
-  const scheduledAlternative =
-    !isRiderOnBoard(journey) &&
-    findAlternativeJourney(journey.scheduledJourney, accessTimeMin, state);
-  if (!scheduledAlternative) {
-    return undefined;
-  }
-  const alternative = resolveLiveJourney(scheduledAlternative, state);
+  const alternative = findAlternativeJourney(journey, accessTimeMin, state);
   // After a missed connection, the time to beat is that of the next onward run.
-  const { onwardArriveAt } = buildJourney(journey.scheduledJourney, state);
-  const isSooner = !onwardArriveAt || alternative.arrivalMs < Date.parse(onwardArriveAt);
-  return isSooner ? alternative : undefined;
+  const onwardArrivalMs = findOnwardJourney(journey, state)?.arrivalMs ?? Infinity;
+  return alternative && alternative.arrivalMs < onwardArrivalMs ? alternative : undefined;
 }
 
 /** Names the journey to take instead, if the rider can still catch one that arrives sooner. */
@@ -33,7 +26,7 @@ export function describeAlternative(
   accessTimeMin: number,
   state: TransitState,
 ): string | undefined {
-  const alternative = findSoonerJourney(journey, accessTimeMin, state);
+  const alternative = !isRiderOnBoard(journey) && findSoonerJourney(journey, accessTimeMin, state);
   if (!alternative) {
     return undefined;
   }

@@ -1,6 +1,6 @@
 import { type Alert, formatClockTime } from '@departure-tracker/domain';
 
-import { buildJourney } from '../../journeys/buildJourney';
+import { findOnwardJourney } from '../../journeys/findOnwardJourney';
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import type { TransitState } from '../../transit/TransitState';
 import { formatTripName, getStationName } from '../text/journeyNames';
@@ -9,16 +9,20 @@ import { findPredictedDelayMin } from './findDelay';
 import { REINSTATEMENT_KEY } from './findReinstatement';
 import { listSkippedStationIds } from './listSkippedStops';
 
-function describeTimes(journey: LiveJourney, state: TransitState): string {
+function describeMissedConnection(journey: LiveJourney, state: TransitState): string {
   const { schedule } = state;
-  const { timeZone } = schedule;
+  const onwardJourney = findOnwardJourney(journey, state);
+  const onwardNote = onwardJourney
+    ? `; the next one arrives ${formatClockTime(onwardJourney.arrivalMs, schedule.timeZone)}`
+    : '';
+  return `Connection missed at ${getStationName(schedule.hubStationId, schedule)}${onwardNote}.`;
+}
+
+function describeTimes(journey: LiveJourney, state: TransitState): string {
   if (journey.connectionStatus === 'missed') {
-    const { onwardArriveAt } = buildJourney(journey.scheduledJourney, state);
-    const hubName = getStationName(schedule.hubStationId, schedule);
-    return onwardArriveAt
-      ? `Connection missed at ${hubName}; the next one arrives ${formatClockTime(onwardArriveAt, timeZone)}.`
-      : `Connection missed at ${hubName}.`;
+    return describeMissedConnection(journey, state);
   }
+  const { timeZone } = state.schedule;
   const arrivalTime = formatClockTime(journey.arrivalMs, timeZone);
   return journey.legs[0].boarding.hasDeparted
     ? `Arrives ${arrivalTime}.`

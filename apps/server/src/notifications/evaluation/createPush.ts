@@ -3,10 +3,9 @@ import { hash } from 'node:crypto';
 import { createJourneyReference, MINUTE_MS } from '@departure-tracker/domain';
 
 import { buildJourney } from '../../journeys/buildJourney';
-import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
+import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import type { QueuedPush } from '../../push/enqueuePushes';
 import type { TransitState } from '../../transit/TransitState';
-import { getServiceDate } from '../getServiceDate';
 import type { DueNotification } from '../rules/DueNotification';
 import { formatTitle } from '../text/journeyNames';
 import { sanitizeText } from '../text/sanitizeText';
@@ -21,7 +20,7 @@ export interface AddressedNotification {
   installId: string;
   /** The favourite or arrival subscription, and the field of `PushData` that names it. */
   subject: { idField: 'favouriteId' | 'subscriptionId'; id: string };
-  journey: ScheduledJourney;
+  journey: LiveJourney;
   notification: DueNotification;
 }
 
@@ -37,7 +36,11 @@ export function createPush(
     body: sanitizeText(body, MAX_BODY_LENGTH),
     data: { ...journeyReference, kind, [subject.idField]: subject.id },
     // Hashed, because APNs allows 64 bytes and a topic can hold an alert's id.
-    collapseId: hash('sha256', `${subject.id}/${getServiceDate(journey)}/${topic}`, 'base64url'),
+    collapseId: hash(
+      'sha256',
+      `${subject.id}/${journeyReference.serviceDate}/${topic}`,
+      'base64url',
+    ),
     expiresAtMs: Math.max(expiresAtMs, state.nowMs + MIN_LIFETIME_MS),
   };
 }

@@ -13,10 +13,9 @@ function applyRules(
   { selection, riders }: RiderGroup,
   context: RuleContext,
 ): AddressedNotification[] {
-  const { journey } = selection.run;
-  const liveJourney = resolveLiveJourney(journey, context.state);
+  const journey = resolveLiveJourney(selection.run.journey, context.state);
   return riders.flatMap((rider) => {
-    const notifications = listFavouriteNotifications(liveJourney, rider, context);
+    const notifications = listFavouriteNotifications(journey, rider, context);
     const newEntries = notifications
       .flatMap((notification) => notification.logEntries)
       .map((entry) => ({ ...entry, sentAtMs: context.state.nowMs }));

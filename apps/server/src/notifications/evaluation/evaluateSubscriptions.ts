@@ -41,12 +41,12 @@ function listSubscribers(database: Database, nowMs: number): Promise<StoredSubsc
 
 function applyRules(subscriber: StoredSubscriber, context: RuleContext): AddressedNotification[] {
   const { installId, subscriptionId, journeyReference } = subscriber;
-  const journey = findReferencedJourney(context.state.schedule, journeyReference);
-  if (!journey) {
+  const scheduledJourney = findReferencedJourney(context.state.schedule, journeyReference);
+  if (!scheduledJourney) {
     return [];
   }
-  const liveJourney = resolveLiveJourney(journey, context.state);
-  const notifications = listSubscriptionNotifications(liveJourney, subscriber, context);
+  const journey = resolveLiveJourney(scheduledJourney, context.state);
+  const notifications = listSubscriptionNotifications(journey, subscriber, context);
   const subject = { idField: 'subscriptionId', id: subscriptionId } as const;
   return notifications.map((notification) => ({ installId, subject, journey, notification }));
 }

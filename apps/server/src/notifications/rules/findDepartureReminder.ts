@@ -19,15 +19,11 @@ export function findDepartureReminder(
   { accessTimeMin, sentEntries }: Rider,
   { lastKnownState }: RuleContext,
 ): DueNotification | undefined {
-  const { scheduledJourney } = journey;
   const { schedule, nowMs } = lastKnownState;
-  const leaveAtMs = getLeaveAtMs(scheduledJourney, accessTimeMin, lastKnownState);
-  const isDue =
-    leaveAtMs <= nowMs &&
-    nowMs <= leaveAtMs + MAX_LATENESS_MS &&
-    !wasSent(sentEntries, KIND) &&
-    resolveLiveJourney(scheduledJourney, lastKnownState).isServed;
-  if (!isDue) {
+  const lastKnownJourney = resolveLiveJourney(journey.scheduledJourney, lastKnownState);
+  const leaveAtMs = getLeaveAtMs(lastKnownJourney, accessTimeMin);
+  const isDue = leaveAtMs <= nowMs && nowMs <= leaveAtMs + MAX_LATENESS_MS;
+  if (!isDue || !lastKnownJourney.isServed || wasSent(sentEntries, KIND)) {
     return undefined;
   }
   const delayMin = findPredictedDelayMin(journey);

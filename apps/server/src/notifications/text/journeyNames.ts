@@ -2,7 +2,6 @@ import { formatClockTime } from '@departure-tracker/domain';
 
 import { getStationPair } from '../../journeys/getStationPair';
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
 import type { Schedule } from '../../timetable/Schedule';
 
 export function getStationName(stationId: string, schedule: Schedule): string {
@@ -14,7 +13,7 @@ export function formatTripName({ scheduledJourney }: LiveJourney, schedule: Sche
   return formatClockTime(scheduledJourney.departureMs, schedule.timeZone);
 }
 
-export function formatTitle(journey: ScheduledJourney, schedule: Schedule): string {
-  const { originId, destId } = getStationPair(journey);
+export function formatTitle({ scheduledJourney }: LiveJourney, schedule: Schedule): string {
+  const { originId, destId } = getStationPair(scheduledJourney);
   return `${getStationName(originId, schedule)} to ${getStationName(destId, schedule)}`;
 }
