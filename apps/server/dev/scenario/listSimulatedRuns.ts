@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@departure-tracker/domain';
+import { HOUR_MS, MINUTE_MS } from '@departure-tracker/domain';
 
 import { getRunEndMs } from '../../src/realtime/getRunEndMs';
 import { getCall, getLastCallIndex } from '../../src/runs/scheduledCalls';
@@ -7,31 +7,32 @@ import { getCyclicItem } from './getCyclicItem';
 import type { Injections } from './Injections';
 import { type RunBehaviour, type Scenario, SCENARIO } from './scenario';
 
+/** Covers the longest delay behind `nowMs` and the longest listing lead ahead of it. */
+const SIMULATION_WINDOW_MS = 6 * HOUR_MS;
 const MAX_THROUGH_LAYOVER_MS = 15 * MINUTE_MS;
 
 type RunGroup = keyof Scenario['runCycles'];
 
 /** What happens to one run. It depends on the timetable and the injections, not on the time. */
-export interface SimulatedRun extends Pick<
-  RunBehaviour,
-  'isCancelled' | 'skippedCallIndex' | 'hasPlatformChange'
-> {
+export interface SimulatedRun {
   run: ScheduledRun;
+  behaviour: RunBehaviour;
   /** The run's index in its group on its service date. */
   groupIndex: number;
+  /** Includes the delay that a late inbound vehicle causes. */
   delayMs: number;
   /** When the run enters trip updates. */
   listedFromMs: number;
 }
 
-/** Lists the runs that have not finished at `nowMs`, through the next service date. */
+/** Lists the unfinished runs of the service dates around `nowMs`. */
 export function listSimulatedRuns(
   schedule: Schedule,
   nowMs: number,
   injections: Injections,
 ): SimulatedRun[] {
   return schedule
-    .listServiceDays(nowMs - DAY_MS, nowMs + DAY_MS)
+    .listServiceDays(nowMs - SIMULATION_WINDOW_MS, nowMs + SIMULATION_WINDOW_MS)
     .flatMap((serviceDay) => simulateServiceDay(serviceDay, schedule.hubStationId, injections))
     .filter(({ run, delayMs }) => getRunEndMs(run) + delayMs > nowMs);
 }
@@ -49,12 +50,12 @@ function simulateServiceDay(
     const group = groupsByRun.get(run) ?? 'otherRuns';
     const groupIndex = runCountsByGroup[group]++;
     const injectedBehaviour = injections.behavioursByRunKey.get(run.key);
-    const { delayMin, listingLeadMin, ...behaviour } = {
+    const behaviour = {
       ...getCyclicItem(SCENARIO.runCycles[group], groupIndex),
       ...injectedBehaviour,
     };
-    let delayMs = delayMin * MINUTE_MS;
-    let listedFromMs = run.startMs - listingLeadMin * MINUTE_MS;
+    let delayMs = behaviour.delayMin * MINUTE_MS;
+    let listedFromMs = run.startMs - behaviour.listingLeadMin * MINUTE_MS;
 
     const inboundArrivalMs = delayedEndMsByRun.get(run.previousRun) ?? -Infinity;
     if (injectedBehaviour) {
@@ -65,7 +66,7 @@ function simulateServiceDay(
       listedFromMs = inboundArrivalMs;
     }
     delayedEndMsByRun.set(run, getRunEndMs(run) + delayMs);
-    return { ...behaviour, run, groupIndex, delayMs, listedFromMs };
+    return { run, behaviour, groupIndex, delayMs, listedFromMs };
   });
 }
 

@@ -34,7 +34,7 @@ function listSubjects(
     }
     case 'nextCancelledRun':
       return simulatedRuns
-        .filter(({ isCancelled, listedFromMs }) => isCancelled && listedFromMs <= nowMs)
+        .filter(({ behaviour, listedFromMs }) => behaviour.isCancelled && listedFromMs <= nowMs)
         .filter(({ run }) => run.startMs > nowMs)
         .slice(0, 1)
         .map(({ run: { key, trip, serviceDate } }) => ({

@@ -15,7 +15,7 @@ export function simulatePlatforms(
   stationId: string,
 ): PlatformUpdate[] {
   return simulatedRuns.flatMap((simulatedRun) => {
-    const { run, delayMs, isCancelled, groupIndex } = simulatedRun;
+    const { run, delayMs, behaviour, groupIndex } = simulatedRun;
     const { tripNumber, line, pattern } = run.trip;
     const callIndex = pattern.calls.findIndex(
       (call) => call.stationId === stationId && call.canBoard,
@@ -30,7 +30,7 @@ export function simulatePlatforms(
       return { tripNumber, departureMs, platform: injectedPlatform };
     }
     const leadMin = (departureMs - nowMs) / MINUTE_MS;
-    if (line.mode !== 'train' || isCancelled || leadMin > LISTING_WINDOW_MIN) {
+    if (line.mode !== 'train' || behaviour.isCancelled || leadMin > LISTING_WINDOW_MIN) {
       return [];
     }
     const platform =
@@ -41,14 +41,11 @@ export function simulatePlatforms(
   });
 }
 
-function getHubPlatform(
-  { groupIndex, hasPlatformChange }: SimulatedRun,
-  leadMin: number,
-): string | null {
+function getHubPlatform({ groupIndex, behaviour }: SimulatedRun, leadMin: number): string | null {
   const { hub, hubAssignmentLeadMin, hubChangeLeadMin } = SCENARIO.platforms;
   if (leadMin > hubAssignmentLeadMin) {
     return null;
   }
-  const hasChanged = hasPlatformChange && leadMin <= hubChangeLeadMin;
+  const hasChanged = behaviour.hasPlatformChange && leadMin <= hubChangeLeadMin;
   return getCyclicItem(hub, hasChanged ? groupIndex + Math.floor(hub.length / 2) : groupIndex);
 }

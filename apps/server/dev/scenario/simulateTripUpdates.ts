@@ -10,19 +10,19 @@ export function simulateTripUpdates({ simulatedRuns, nowMs }: Simulation): TripU
     .map((simulatedRun) => ({
       tripId: simulatedRun.run.trip.id,
       serviceDate: simulatedRun.run.serviceDate,
-      isCancelled: simulatedRun.isCancelled,
+      isCancelled: simulatedRun.behaviour.isCancelled,
       stopTimeUpdates: listRemainingStops(simulatedRun, nowMs),
     }));
 }
 
 /** Like the real feed, this drops passed stops and gives departures only. */
 function listRemainingStops(
-  { run, delayMs, skippedCallIndex }: SimulatedRun,
+  { run, delayMs, behaviour }: SimulatedRun,
   nowMs: number,
 ): StopTimeUpdate[] {
   const { patternStops, calls } = run.trip.pattern;
   const skippedCall = calls.find(
-    (call, callIndex) => callIndex === skippedCallIndex && call.canBoard,
+    (call, callIndex) => callIndex === behaviour.skippedCallIndex && call.canBoard,
   );
   return patternStops.flatMap(({ stopSequence, departureOffsetSeconds }, stopIndex) => {
     const timeMs = run.startMs + departureOffsetSeconds * SECOND_MS + delayMs;

@@ -12,9 +12,9 @@ import type { Simulation } from './Simulation';
 type Position = Pick<VehicleUpdate, 'lat' | 'lon' | 'bearing'>;
 
 export function simulateVehicles({ schedule, simulatedRuns, nowMs }: Simulation): VehicleUpdate[] {
-  return simulatedRuns.flatMap(({ run, delayMs, isCancelled }) => {
+  return simulatedRuns.flatMap(({ run, delayMs, behaviour }) => {
     const position = findScheduledPosition(schedule, run, nowMs - delayMs);
-    return position && !isCancelled
+    return position && !behaviour.isCancelled
       ? { tripId: run.trip.id, serviceDate: run.serviceDate, updatedAtMs: nowMs, ...position }
       : [];
   });

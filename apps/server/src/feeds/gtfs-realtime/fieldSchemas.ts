@@ -18,15 +18,17 @@ export const startDateSchema = z
   .pipe(calendarDateSchema.optional())
   .optional();
 
-/** The bindings predate this value, so they decode it as a number. */
+/** The bindings predate DELETED, so they decode it as its number. */
 const PROTOBUF_DELETED = 7;
 
-/** Rejects added, duplicated and replacement trips, which have no run in the timetable. */
+export const CANCELLED_RELATIONSHIPS = ['CANCELED', 'DELETED', PROTOBUF_DELETED];
+
+/** Rejects relationships such as DUPLICATED, whose `tripId` names a run that they do not describe. */
 export const tripDescriptorSchema = z.object({
   tripId: idSchema,
   startDate: startDateSchema,
   scheduleRelationship: z
-    .literal(['SCHEDULED', 'CANCELED', 'DELETED', PROTOBUF_DELETED])
+    .literal(['SCHEDULED', 'NEW', ...CANCELLED_RELATIONSHIPS])
     .default('SCHEDULED'),
 });
 

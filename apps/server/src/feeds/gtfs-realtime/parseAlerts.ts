@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { findMode } from '../../timetable/findMode';
 import type { Schedule } from '../../timetable/Schedule';
 import { alertTextSchema } from '../alertTextSchema';
+import { createBoundedListSchema } from '../createBoundedListSchema';
 import type { AlertSelector, AlertUpdate, FeedBatch } from '../FeedUpdate';
 import { parseEntities, type RawBatch } from '../parseEntities';
 import {
@@ -30,9 +31,9 @@ const SEVERITIES_BY_EFFECT = new Map<unknown, Alert['severity']>([
 /** Selects the English translation, else the first. */
 const translatedTextSchema = z
   .object({
-    translation: z
-      .array(z.object({ text: alertTextSchema, language: z.string().optional() }))
-      .default([]),
+    translation: createBoundedListSchema(
+      z.object({ text: alertTextSchema, language: z.string().optional() }),
+    ),
   })
   .transform(({ translation }) => {
     const english = translation.find(({ language }) => language?.startsWith('en'));
@@ -51,10 +52,10 @@ type InformedEntity = z.infer<typeof informedEntitySchema>;
 const alertEntitySchema = z.object({
   id: idSchema,
   alert: z.object({
-    activePeriod: z
-      .array(z.object({ start: epochSecondsSchema, end: epochSecondsSchema }))
-      .default([]),
-    informedEntity: z.array(informedEntitySchema),
+    activePeriod: createBoundedListSchema(
+      z.object({ start: epochSecondsSchema, end: epochSecondsSchema }),
+    ),
+    informedEntity: createBoundedListSchema(informedEntitySchema),
     effect: z.unknown().optional(),
     severityLevel: z.unknown().optional(),
     headerText: translatedTextSchema.pipe(z.string().min(1)),

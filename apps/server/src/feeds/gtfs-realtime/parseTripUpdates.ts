@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { createBoundedListSchema } from '../createBoundedListSchema';
 import type { FeedBatch, StopTimeEvent, StopTimeUpdate, TripUpdate } from '../FeedUpdate';
 import { parseEntities, type RawBatch } from '../parseEntities';
 import {
+  CANCELLED_RELATIONSHIPS,
   convertEpochSeconds,
   epochSecondsSchema,
   tripDescriptorSchema,
@@ -26,7 +28,7 @@ const tripUpdateEntitySchema = z.object({
     trip: tripDescriptorSchema,
     vehicle: vehicleDescriptorSchema,
     delay: z.number().optional(),
-    stopTimeUpdate: z.array(stopTimeUpdateSchema).default([]),
+    stopTimeUpdate: createBoundedListSchema(stopTimeUpdateSchema),
   }),
 });
 
@@ -34,7 +36,7 @@ export function parseTripUpdates(batch: RawBatch): FeedBatch<TripUpdate> {
   return parseEntities(batch, tripUpdateEntitySchema, ({ tripUpdate }) => ({
     tripId: tripUpdate.trip.tripId,
     serviceDate: tripUpdate.trip.startDate,
-    isCancelled: tripUpdate.trip.scheduleRelationship !== 'SCHEDULED',
+    isCancelled: CANCELLED_RELATIONSHIPS.includes(tripUpdate.trip.scheduleRelationship),
     vehicleId: tripUpdate.vehicle?.id,
     delaySeconds: tripUpdate.delay,
     stopTimeUpdates: tripUpdate.stopTimeUpdate.map(convertStopTimeUpdate),

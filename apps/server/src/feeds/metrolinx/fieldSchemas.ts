@@ -1,6 +1,8 @@
 import { idSchema } from '@departure-tracker/domain';
 import { z } from 'zod';
 
+import { createBoundedListSchema } from '../createBoundedListSchema';
+
 /** `2026-07-17 16:50:00`: the agency's time, without an offset. */
 export const localDateTimeSchema = z
   .string()
@@ -22,5 +24,5 @@ export function convertToList(value: unknown): unknown[] {
 }
 
 export function createListSchema<Element>(elementSchema: z.ZodType<Element>): z.ZodType<Element[]> {
-  return z.preprocess(convertToList, z.array(elementSchema)).default([]);
+  return z.preprocess(convertToList, createBoundedListSchema(elementSchema)).default([]);
 }
