@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@departure-tracker/domain';
 
 import { RecurringTask } from '../tasks/RecurringTask';
-import { claimDuePushes } from './claimDuePushes';
+import { claimPushes } from './claimPushes';
 import { dropObsoletePushes } from './dropObsoletePushes';
+import { listDuePushIds } from './listDuePushIds';
 import { logPushAttempts } from './logPushAttempts';
 import type { PushDeliveryContext } from './PushDeliveryContext';
 import type { PushSender } from './PushSender';
@@ -12,10 +13,25 @@ import { sendPushBatch } from './sendPushBatch';
 /** Finds retries and expired claims. A process that queues pushes calls `runNow` instead. */
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 const SEND_TIMEOUT_MS = 10 * SECOND_MS;
+const PUSH_BATCH_SIZE = 250;
+/** One worker sends while the other waits for the database. */
+const WORKER_COUNT = 2;
 
 interface PushDeliveryOptions extends PushDeliveryContext {
   /** Undefined when the platform has no credentials: its pushes are dropped as they expire. */
   pushSender: PushSender | undefined;
+}
+
+async function deliverBatch(
+  context: PushDeliveryContext,
+  pushSender: PushSender,
+  ids: readonly string[],
+): Promise<void> {
+  const claimedAtMs = context.clock.getNowMs();
+  const pushes = await claimPushes(context.database, ids, claimedAtMs);
+  const attempts = await sendPushBatch(pushSender, pushes, SEND_TIMEOUT_MS);
+  await recordPushAttempts(context, attempts, claimedAtMs);
+  logPushAttempts(context, attempts);
 }
 
 async function deliverDuePushes(
@@ -23,16 +39,14 @@ async function deliverDuePushes(
   pushSender: PushSender,
   stopSignal: AbortSignal,
 ): Promise<void> {
-  while (!stopSignal.aborted) {
-    const sentAtMs = context.clock.getNowMs();
-    const pushes = await claimDuePushes(context.database, context.platform, sentAtMs);
-    if (pushes.length === 0) {
-      return;
+  const remainingIds = await listDuePushIds(context);
+  const workers = Array.from({ length: WORKER_COUNT }, async () => {
+    while (remainingIds.length > 0 && !stopSignal.aborted) {
+      await deliverBatch(context, pushSender, remainingIds.splice(0, PUSH_BATCH_SIZE));
     }
-    const attempts = await sendPushBatch(pushSender, pushes, SEND_TIMEOUT_MS);
-    await recordPushAttempts(context, attempts, sentAtMs);
-    logPushAttempts(context, attempts);
-  }
+  });
+  // One worker's error must not end the run while another is still sending.
+  await Promise.all(workers).finally(() => Promise.allSettled(workers));
 }
 
 /**

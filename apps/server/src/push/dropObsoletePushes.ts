@@ -17,14 +17,14 @@ export async function dropObsoletePushes(context: PushDeliveryContext): Promise<
   const { database, platform, clock, logger } = context;
   const now = new Date(clock.getNowMs());
   const { rows } = await sql<DroppedPush>`
-    with obsolete as (
-      select id from push_outbox as push
+    with pushes as (
+      select id, drop_at, max(id) over (partition by install_id, collapse_id) as newest_id
+      from push_outbox
       where platform = ${platform}
+    ), obsolete as (
+      select id from push_outbox
+      where id = any (array(select id from pushes where drop_at <= ${now} or id < newest_id))
         and (claimed_until is null or claimed_until <= ${now})
-        and (drop_at <= ${now} or exists (
-          select from push_outbox
-          where install_id = push.install_id and collapse_id = push.collapse_id and id > push.id
-        ))
       for update skip locked
     )
     delete from push_outbox where id = any (array(select id from obsolete))

@@ -45,14 +45,14 @@ async function scheduleRetries(
 async function deletePushToken(
   database: Database,
   { push, unregisteredAtMs }: UnregisteredAttempt,
-  sentAtMs: number,
+  claimedAtMs: number,
 ): Promise<void> {
   await database
     .updateTable('installations')
     .set({ pushToken: null, pushTokenRegisteredAt: null })
     .where('installId', '=', push.installId)
     .where('pushToken', '=', push.pushToken)
-    .where('pushTokenRegisteredAt', '<=', new Date(unregisteredAtMs ?? sentAtMs))
+    .where('pushTokenRegisteredAt', '<=', new Date(unregisteredAtMs ?? claimedAtMs))
     .execute();
 }
 
@@ -60,7 +60,7 @@ async function deletePushToken(
 export async function recordPushAttempts(
   { database, clock }: PushDeliveryContext,
   attempts: readonly PushAttempt[],
-  sentAtMs: number,
+  claimedAtMs: number,
 ): Promise<void> {
   const finalAttempts = attempts.filter((attempt) => attempt.outcome !== 'temporaryFailure');
   const failedAttempts = attempts.filter((attempt) => attempt.outcome === 'temporaryFailure');
@@ -70,6 +70,6 @@ export async function recordPushAttempts(
   await scheduleRetries(database, failedAttempts, clock.getNowMs());
   // One row a statement: locking several installations could deadlock with rule evaluation.
   for (const attempt of unregisteredAttempts) {
-    await deletePushToken(database, attempt, sentAtMs);
+    await deletePushToken(database, attempt, claimedAtMs);
   }
 }

@@ -1,7 +1,7 @@
 import { once, setMaxListeners } from 'node:events';
 
 import { describeError } from '../monitoring/describeError';
-import type { ClaimedPush } from './claimDuePushes';
+import type { ClaimedPush } from './claimPushes';
 import type { PushResult, PushSender } from './PushSender';
 
 export type PushAttempt = PushResult & { push: ClaimedPush };

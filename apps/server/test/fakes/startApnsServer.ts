@@ -9,7 +9,7 @@ export function sendApnsResponse(stream, status, errorBody?) {
 
 /**
  * Starts a cleartext HTTP/2 server on loopback that records APNs requests. It accepts each push,
- * unless `handleRequest(stream, requestIndex)` is given.
+ * unless `handleRequest(stream)` is given.
  */
 export async function startApnsServer({
   handleRequest = (stream) => sendApnsResponse(stream, 200),
@@ -28,7 +28,7 @@ export async function startApnsServer({
       if (!stream.closed) {
         const token = headers[':path'].replace('/3/device/', '');
         requests.push({ token, headers, payload: JSON.parse(body) });
-        handleRequest(stream, requests.length - 1);
+        handleRequest(stream);
       }
     });
   });

@@ -16,8 +16,7 @@ export const createPushOutbox: Migration = {
         claimed_until timestamptz,
         failure_count integer not null default 0
       );
-      create index push_outbox_due on push_outbox (platform, next_attempt_at, id);
-      create index push_outbox_collapse_id on push_outbox (install_id, collapse_id);
+      create index on push_outbox (install_id);
     `.execute(database);
   },
 };

@@ -12,7 +12,8 @@ export function buildFcmPayload(message: PushMessage, nowMs: number): string {
     message: {
       token: message.to,
       notification: truncatePushText(message),
-      data: message.data,
+      // The app displays a foreground push itself, and its Firebase library does not expose `tag`.
+      data: { ...message.data, collapseId: message.collapseId },
       android: {
         priority: 'HIGH',
         ttl: `${Math.floor(ttlMs / SECOND_MS)}s`,
