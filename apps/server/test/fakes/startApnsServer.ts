@@ -36,7 +36,8 @@ export async function startApnsServer({
 
   async function close() {
     sessions.forEach((session) => session.destroy());
-    await once(server.close(), 'close');
+    server.close();
+    await once(server, 'close');
   }
 
   return { url: `http://127.0.0.1:${server.address().port}`, requests, sessions, close };
