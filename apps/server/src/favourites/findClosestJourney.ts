@@ -1,6 +1,6 @@
 import type { CalendarDate, FavouriteTrip } from '@departure-tracker/domain';
 
-import { iterateJourneys } from '../journeys/journeyIndex';
+import { iterateJourneys } from '../journeys/iterateJourneys';
 import type { ScheduledJourney } from '../journeys/ScheduledJourney';
 import type { Schedule } from '../timetable/Schedule';
 import { findFavouriteStations } from './findFavouriteStations';

@@ -17,7 +17,7 @@ const MAX_MATCH_DAYS_AHEAD = 90;
 const MAX_CLOSEST_DAYS_AHEAD = 14;
 
 /** A favourite's journeys on the service dates in its `daysOfWeek`. */
-interface FavouriteMatches {
+export interface FavouriteMatches {
   yesterday: ScheduledJourney | undefined;
   today: ScheduledJourney | undefined;
   /** The first after today. */

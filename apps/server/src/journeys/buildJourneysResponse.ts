@@ -5,9 +5,10 @@ import { getMaxDelayMs } from '../runs/getMaxDelayMs';
 import { getEarliestDepartureMs } from '../runs/resolveLiveCall';
 import type { TransitState } from '../transit/TransitState';
 import { buildJourney } from './buildJourney';
+import type { JourneySearch } from './buildJourneyIndex';
 import { getJourneyPage, type PagedSearch } from './getJourneyPage';
+import { iterateJourneys } from './iterateJourneys';
 import { formatCursor, type JourneyCursor, parseCursor } from './JourneyCursor';
-import { iterateJourneys, type JourneySearch } from './journeyIndex';
 import { resolveJourneyQuery } from './resolveJourneyQuery';
 import { resolveLiveJourney } from './resolveLiveJourney';
 

@@ -1,6 +1,14 @@
+import { memoizeByObject } from '../cache/memoizeByObject';
 import { getScheduledArrivalMs, getScheduledDepartureMs } from '../runs/scheduledCalls';
 import type { ScheduledRun } from '../timetable/Schedule';
+import type { StopPattern } from '../timetable/Timetable';
 import type { ScheduledJourney, ScheduledLeg } from './ScheduledJourney';
+
+/** One entry per call, which is null where riders cannot board, or cannot alight. */
+const getStationIds = memoizeByObject(({ calls }: StopPattern) => ({
+  boardingStationIds: calls.map((call) => (call.canBoard ? call.stationId : null)),
+  alightingStationIds: calls.map((call) => (call.canAlight ? call.stationId : null)),
+}));
 
 function createDirectJourney(leg: ScheduledLeg): ScheduledJourney {
   const { run, boardingIndex, alightingIndex } = leg;
@@ -23,16 +31,12 @@ export function findDirectJourney(
   originId: string,
   destId: string,
 ): ScheduledJourney | undefined {
-  const { calls } = run.trip.pattern;
-  let boardingIndex: number | undefined;
-  for (let callIndex = 0; callIndex < calls.length; callIndex += 1) {
-    const call = calls[callIndex];
-    if (call?.stationId === destId && call.canAlight && boardingIndex !== undefined) {
-      return createDirectJourney({ run, boardingIndex, alightingIndex: callIndex });
-    }
-    if (call?.stationId === originId && call.canBoard) {
-      boardingIndex = callIndex;
-    }
+  const { boardingStationIds, alightingStationIds } = getStationIds(run.trip.pattern);
+  const firstBoardingIndex = boardingStationIds.indexOf(originId);
+  const alightingIndex = alightingStationIds.indexOf(destId, firstBoardingIndex + 1);
+  if (firstBoardingIndex === -1 || alightingIndex === -1) {
+    return undefined;
   }
-  return undefined;
+  const boardingIndex = boardingStationIds.lastIndexOf(originId, alightingIndex - 1);
+  return createDirectJourney({ run, boardingIndex, alightingIndex });
 }

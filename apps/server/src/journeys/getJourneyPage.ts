@@ -2,8 +2,9 @@ import { DAY_MS } from '@departure-tracker/domain';
 
 import type { TimeRange } from '../time/TimeRange';
 import type { TransitState } from '../transit/TransitState';
+import type { IndexedJourney, JourneySearch } from './buildJourneyIndex';
+import { iterateJourneys } from './iterateJourneys';
 import type { JourneyCursor } from './JourneyCursor';
-import { type IndexedJourney, iterateJourneys, type JourneySearch } from './journeyIndex';
 import { type LiveJourney, resolveLiveJourney } from './resolveLiveJourney';
 
 const PAGE_SIZE = 10;

@@ -3,7 +3,7 @@ import { HOUR_MS } from '@departure-tracker/domain';
 import { getMaxDelayMs } from '../runs/getMaxDelayMs';
 import { getEarliestDepartureMs } from '../runs/resolveLiveCall';
 import type { TransitState } from '../transit/TransitState';
-import { iterateJourneys } from './journeyIndex';
+import { iterateJourneys } from './iterateJourneys';
 import { isUsable, type LiveJourney, resolveLiveJourney } from './resolveLiveJourney';
 import type { StationPair } from './ScheduledJourney';
 

@@ -17,9 +17,13 @@ import type { TransitState } from '../transit/TransitState';
 import { findVehiclePosition } from '../vehicles/findVehiclePosition';
 
 /** What remains of the widest alert window, so that a push opens on the alert that caused it. */
-function getAlertRange({ scheduledJourney, arrivalMs }: LiveJourney, nowMs: number): TimeRange {
-  const windowStartMs = scheduledJourney.departureMs - LEAD_MIN.max * MINUTE_MS;
-  return { fromMs: Math.max(windowStartMs, nowMs), toMs: arrivalMs };
+function getAlertRange(journey: LiveJourney, nowMs: number): TimeRange {
+  const { scheduledJourney, progress, arrivalMs } = journey;
+  return {
+    fromMs: Math.max(scheduledJourney.departureMs - LEAD_MIN.max * MINUTE_MS, nowMs),
+    // A held run can be past its arrival time.
+    toMs: progress.status === 'completed' ? arrivalMs : Math.max(arrivalMs, nowMs),
+  };
 }
 
 export function buildTripResponse(reference: JourneyReference, state: TransitState): TripResponse {
