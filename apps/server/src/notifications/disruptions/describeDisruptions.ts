@@ -32,7 +32,8 @@ function describeTimes(journey: LiveJourney, state: TransitState): string {
 /** Describes the whole present status, because this push replaces the previous one in the tray. */
 function describeStatus(journey: LiveJourney, isReinstated: boolean, state: TransitState): string {
   if (journey.progress.status === 'cancelled') {
-    return 'cancelled.';
+    const hubName = getStationName(state.schedule.hubStationId, state.schedule);
+    return journey.legs[0].liveRun.isCancelled ? 'cancelled.' : `cancelled after ${hubName}.`;
   }
   const skippedStationIds = listSkippedStationIds(journey);
   if (skippedStationIds.length > 0) {

@@ -2,6 +2,7 @@ import { LEAD_MIN } from '@departure-tracker/domain';
 
 import { resolveLiveJourney } from '../../journeys/resolveLiveJourney';
 import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
+import type { RealtimeSnapshot } from '../../realtime/RealtimeSnapshot';
 import { isRiding } from '../rules/isRiding';
 import { listFavouriteNotifications } from '../rules/listFavouriteNotifications';
 import type { Rider } from '../rules/Recipient';
@@ -27,6 +28,14 @@ function getCohortKey(rider: Rider, journey: ScheduledJourney): string {
   ]);
 }
 
+/** The snapshot's entries that decide the guarantee. Each is replaced when it changes. */
+function listLiveEntries({ legs }: ScheduledJourney, snapshot: RealtimeSnapshot): unknown[] {
+  return [
+    ...legs.map(({ run }) => snapshot.predictionsByRunKey.get(run.key)),
+    ...legs.map(({ run }) => snapshot.cancellationsByRunKey.get(run.key)),
+  ];
+}
+
 /**
  * A saved trip on one service date. It keeps one rider of each cohort, so that the rules tell,
  * without a query, whether anything is due for any of its riders.
@@ -34,6 +43,11 @@ function getCohortKey(rider: Rider, journey: ScheduledJourney): string {
 export class FavouriteRun {
   /** Undefined until the riders have been read. */
   private cohortRiders: Rider[] | undefined;
+  /**
+   * Set when nothing is due after the scheduled arrival. From then on only a change to these
+   * entries can make a push due, so the rules need not run.
+   */
+  private settledEntries: unknown[] | undefined;
 
   constructor(
     readonly tripKey: string,
@@ -45,13 +59,23 @@ export class FavouriteRun {
     if (!this.cohortRiders) {
       return { run: this, fromLeadMin: LEAD_MIN.min, toLeadMin: LEAD_MIN.max };
     }
-    const liveJourney = resolveLiveJourney(this.journey, context.state);
-    const leadMins = this.cohortRiders
-      .filter((rider) => listFavouriteNotifications(liveJourney, rider, context).length > 0)
-      .map((rider) => rider.leadMin);
-    return leadMins.length > 0
-      ? { run: this, fromLeadMin: Math.min(...leadMins), toLeadMin: Math.max(...leadMins) }
-      : undefined;
+    const { state } = context;
+    const isPastArrival = state.nowMs > this.journey.arrivalMs;
+    const liveEntries = isPastArrival ? listLiveEntries(this.journey, state.snapshot) : undefined;
+    if (liveEntries && this.settledEntries?.every((entry, index) => entry === liveEntries[index])) {
+      return undefined;
+    }
+
+    const liveJourney = resolveLiveJourney(this.journey, state);
+    const dueRiders = this.cohortRiders.filter(
+      (rider) => listFavouriteNotifications(liveJourney, rider, context).length > 0,
+    );
+    if (dueRiders.length === 0) {
+      this.settledEntries = liveEntries;
+      return undefined;
+    }
+    const leadMins = new Set(dueRiders.map((rider) => rider.leadMin));
+    return { run: this, fromLeadMin: Math.min(...leadMins), toLeadMin: Math.max(...leadMins) };
   }
 
   /** Replaces the cohorts of a selection with those of `riders`, as PostgreSQL now has them. */

@@ -1,5 +1,6 @@
 import type { Database } from '../../database/Database';
 import { resolveLiveJourney } from '../../journeys/resolveLiveJourney';
+import { addSentEntries } from '../rules/deduplication';
 import { listFavouriteNotifications } from '../rules/listFavouriteNotifications';
 import type { RuleContext } from '../rules/RuleContext';
 import type { AddressedNotification } from './createPush';
@@ -16,10 +17,7 @@ function applyRules(
   const journey = resolveLiveJourney(selection.run.journey, context.state);
   return riders.flatMap((rider) => {
     const notifications = listFavouriteNotifications(journey, rider, context);
-    const newEntries = notifications
-      .flatMap((notification) => notification.logEntries)
-      .map((entry) => ({ ...entry, sentAtMs: context.state.nowMs }));
-    rider.sentEntries = [...rider.sentEntries, ...newEntries];
+    rider.sentEntries = addSentEntries(rider.sentEntries, notifications, context.state.nowMs);
 
     const subject = { idField: 'favouriteId', id: rider.favouriteId } as const;
     const { installId } = rider;

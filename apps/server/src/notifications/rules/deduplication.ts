@@ -21,3 +21,13 @@ export function findSentEntry(
 export function wasSent(sentEntries: readonly SentEntry[], deduplicationKey: string): boolean {
   return findSentEntry(sentEntries, deduplicationKey) !== undefined;
 }
+
+/** Returns the log as it is once `notifications` have been sent. */
+export function addSentEntries(
+  sentEntries: readonly SentEntry[],
+  notifications: readonly { logEntries: readonly LogEntry[] }[],
+  sentAtMs: number,
+): SentEntry[] {
+  const newEntries = notifications.flatMap((notification) => notification.logEntries);
+  return [...sentEntries, ...newEntries.map((entry) => ({ ...entry, sentAtMs }))];
+}

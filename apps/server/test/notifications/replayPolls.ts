@@ -1,0 +1,65 @@
+import { findFavouriteJourney } from '../../src/favourites/findFavouriteJourney';
+import { findReferencedJourney } from '../../src/journeys/findReferencedJourney';
+import { resolveLiveJourney } from '../../src/journeys/resolveLiveJourney';
+import { addSentEntries } from '../../src/notifications/rules/deduplication';
+import { listFavouriteNotifications } from '../../src/notifications/rules/listFavouriteNotifications';
+import { listSubscriptionNotifications } from '../../src/notifications/rules/listSubscriptionNotifications';
+import { createRuleContext } from '../../src/notifications/rules/RuleContext';
+import { createEmptySnapshot } from '../../src/realtime/createEmptySnapshot';
+import { createFavourite } from '../factories/createFavourite';
+import { createSchedule, TEST_REGION } from '../factories/createSchedule';
+import { advanceState, failFeed } from '../factories/createSnapshot';
+import { COMMUTE_GTFS, createArrivalSubscription, getInstant } from './commuteTimetable';
+
+const PREFS = { notificationsOn: true, guaranteeAlertsOn: true, leadMin: 90 };
+
+/**
+ * Runs the rules, without a database, after each poll, and returns every notification with its
+ * `time`. `polls` maps a time for `getInstant` to feed contents, where `failedFeed` names a feed
+ * whose poll then fails.
+ */
+function replayPolls(polls, { schedule, journey, recipient, listNotifications, guarantee }) {
+  let state = { schedule, snapshot: createEmptySnapshot(0) };
+  let sentEntries = [];
+  return Object.entries(polls).flatMap(([time, { failedFeed, ...feeds }]) => {
+    state = advanceState(state, getInstant(time), feeds);
+    state = failedFeed ? failFeed(state, getInstant(time), failedFeed) : state;
+    const context = createRuleContext(state, guarantee);
+    const liveJourney = resolveLiveJourney(journey, context.state);
+    const notifications = listNotifications(liveJourney, { ...recipient, sentEntries }, context);
+    sentEntries = addSentEntries(sentEntries, notifications, state.nowMs);
+    return notifications.map((notification) => ({ ...notification, time }));
+  });
+}
+
+/** `options` overrides fields of the default favourite and prefs, `serviceDate` and `region`. */
+export async function replayFavourite(polls, options = {}) {
+  const { serviceDate = '2026-11-09', region = TEST_REGION, ...overrides } = options;
+  const schedule = await createSchedule(COMMUTE_GTFS);
+  const recipient = { ...PREFS, ...createFavourite(overrides) };
+  return replayPolls(polls, {
+    schedule,
+    journey: findFavouriteJourney(schedule, recipient, serviceDate),
+    recipient,
+    listNotifications: listFavouriteNotifications,
+    guarantee: region.guarantee,
+  });
+}
+
+/** Like `replayFavourite`, without the guarantee push that accompanies a cancellation. */
+export function replayDisruptions(polls, options = {}) {
+  return replayFavourite(polls, { guaranteeAlertsOn: false, ...options });
+}
+
+/** `options` overrides `journeyReference`, `reminderLeadMin` and prefs. */
+export async function replaySubscription(polls, options = {}) {
+  const { journeyReference = createArrivalSubscription().journeyReference, ...overrides } = options;
+  const schedule = await createSchedule(COMMUTE_GTFS);
+  return replayPolls(polls, {
+    schedule,
+    journey: findReferencedJourney(schedule, journeyReference),
+    recipient: { ...PREFS, reminderLeadMin: 15, ...overrides },
+    listNotifications: listSubscriptionNotifications,
+    guarantee: TEST_REGION.guarantee,
+  });
+}

@@ -1,0 +1,141 @@
+import { addDays, DAY_MS } from '@departure-tracker/domain';
+import { sql } from 'kysely';
+
+import { createRetentionTask } from '../../src/retention/createRetentionTask';
+import { createFavourite } from '../factories/createFavourite';
+import { createInstallationClient } from '../installations/createInstallationClient';
+import { delayTrip } from '../notifications/commuteFeeds';
+import {
+  COMMUTE_GTFS,
+  createArrivalSubscription,
+  getInstant,
+} from '../notifications/commuteTimetable';
+import { pollAndDeliver } from '../notifications/pollAndDeliver';
+import { createTestLogger } from '../support/createTestLogger';
+import { startTestServer } from '../support/startTestServer';
+
+let server;
+let phone;
+let retentionTask;
+
+beforeEach(async () => {
+  server = await startTestServer({ now: getInstant('05:00'), gtfs: COMMUTE_GTFS });
+  phone = createInstallationClient(server.url);
+  const { database, clock } = server;
+  retentionTask = createRetentionTask({ database, clock, logger: createTestLogger().logger });
+});
+
+afterEach(async () => {
+  await retentionTask.stop();
+  await server.stop();
+});
+
+async function countRows(table) {
+  const rows = await server.database.selectFrom(table).selectAll().execute();
+  return rows.length;
+}
+
+describe.each([
+  {
+    subject: 'a tombstone',
+    table: 'installationTombstones',
+    dayCount: 1,
+    createRow: () => phone.deleteInstallation(),
+  },
+  {
+    subject: 'an installation without a push token',
+    table: 'installations',
+    dayCount: 30,
+    createRow: () =>
+      phone.putInstallation({ prefs: { pushToken: null }, favourites: [createFavourite()] }),
+  },
+  {
+    subject: 'an installation without favourites',
+    table: 'installations',
+    dayCount: 30,
+    createRow: () => phone.putInstallation({ favourites: [] }),
+  },
+  {
+    subject: 'an installation that receives pushes',
+    table: 'installations',
+    dayCount: 365,
+    createRow: () => phone.putInstallation({ favourites: [createFavourite()] }),
+  },
+])('$subject', ({ table, dayCount, createRow }) => {
+  it(`is kept until day ${dayCount} ends`, async () => {
+    await createRow();
+    server.clock.advanceBy(dayCount * DAY_MS);
+
+    await retentionTask.runNow();
+
+    expect(await countRows(table)).toBe(1);
+  });
+
+  it(`is deleted after day ${dayCount}`, async () => {
+    await createRow();
+    server.clock.advanceBy(dayCount * DAY_MS + 1);
+
+    await retentionTask.runNow();
+
+    expect(await countRows(table)).toBe(0);
+  });
+});
+
+it('counts the age of an installation from its last PUT, even one that changed nothing', async () => {
+  await phone.putInstallation();
+  server.clock.advanceBy(20 * DAY_MS);
+  await phone.putInstallation();
+  server.clock.advanceBy(20 * DAY_MS);
+
+  await retentionTask.runNow();
+
+  expect(await countRows('installations')).toBe(1);
+});
+
+it('deletes more rows than one batch holds', async () => {
+  await sql`
+    insert into observed_arrivals
+    select 'LW', '1000', 'UN', '2026-01-01', generate_series(1, 12000), 0
+  `.execute(server.database);
+
+  await retentionTask.runNow();
+
+  expect(await countRows('observedArrivals')).toBe(0);
+});
+
+it('keeps every table bounded over 90 days', async () => {
+  await phone.putInstallation({
+    favourites: [createFavourite({ daysOfWeek: [0, 1, 2, 3, 4, 5, 6] })],
+  });
+
+  // Each day has one abandoned and one deleted installation, one push and one observed arrival.
+  for (let dayIndex = 0; dayIndex < 90; dayIndex += 1) {
+    const date = addDays('2026-11-09', dayIndex);
+    await pollAndDeliver(server, `${date} 08:10`, delayTrip(8));
+    await createInstallationClient(server.url).putInstallation({
+      prefs: { pushToken: null },
+      arrivalSubscriptions: [createArrivalSubscription({ schedArr: getInstant(`${date} 08:30`) })],
+    });
+    await createInstallationClient(server.url).deleteInstallation();
+    server.clock.setTime(getInstant(`${date} 11:00`));
+    await retentionTask.runNow();
+  }
+
+  expect({
+    installations: await countRows('installations'),
+    tombstones: await countRows('installationTombstones'),
+    subscriptions: await countRows('arrivalSubscriptions'),
+    log: await countRows('notificationLog'),
+    history: await countRows('notificationHistory'),
+    arrivals: await countRows('observedArrivals'),
+    outbox: await countRows('pushOutbox'),
+  }).toEqual({
+    installations: 31,
+    tombstones: 1,
+    subscriptions: 1,
+    log: 2,
+    history: 30,
+    arrivals: 61,
+    outbox: 0,
+  });
+});
