@@ -31,9 +31,9 @@ function listBoundaryDates({ weekly, exceptions }: ServiceCalendar): CalendarDat
 
 /** Returns the period that `calendars` cover, or undefined when they have no service. */
 export function findServiceDateRange(
-  calendars: Iterable<ServiceCalendar>,
+  calendars: readonly ServiceCalendar[],
 ): ServiceDateRange | undefined {
-  const dates = [...calendars].flatMap(listBoundaryDates).sort();
+  const dates = calendars.flatMap(listBoundaryDates).sort();
   const [firstServiceDate, lastServiceDate] = [dates.at(0), dates.at(-1)];
   return firstServiceDate && lastServiceDate ? { firstServiceDate, lastServiceDate } : undefined;
 }

@@ -46,6 +46,15 @@ export interface Trip {
   pattern: StopPattern;
 }
 
+/** Shared by trips that differ only in their id. GO repeats each trip for every date. */
+export type TripTemplate = Omit<Trip, 'id'>;
+
+/** The trips of one `service_id`. */
+export interface Service {
+  calendar: ServiceCalendar;
+  templatesByTripId: Map<string, TripTemplate>;
+}
+
 /** One parsed GTFS archive. Immutable. */
 export interface Timetable {
   /** A hash of the archive. */
@@ -58,7 +67,7 @@ export interface Timetable {
   stationsByStopId: ReadonlyMap<string, Station>;
   lines: readonly Line[];
   linesByRouteId: ReadonlyMap<string, Line>;
-  tripsByCalendar: ReadonlyMap<ServiceCalendar, readonly Trip[]>;
+  services: readonly Service[];
   patternsByStationId: ReadonlyMap<string, readonly StopPattern[]>;
 }
 

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { type CalendarDate, SECOND_MS } from '@departure-tracker/domain';
 import type { LRUCache } from 'lru-cache';
 
+import { getRunEndMs } from '../realtime/getRunEndMs';
 import { getServiceDayStartMs } from '../time/zonedTime';
-import { getItem } from './getItem';
+import { getOrInsert } from './getOrInsert';
 import { groupBy } from './groupBy';
 import type { ScheduledCall, ScheduledRun, ServiceDay } from './Schedule';
 import { isServiceActive } from './ServiceCalendar';
-import type { Timetable } from './Timetable';
+import type { Timetable, Trip } from './Timetable';
 
 /** Shared by the days of a schedule, so that one limit applies to them all. */
 export type CallListCache = LRUCache<string, readonly ScheduledCall[]>;
@@ -35,8 +36,11 @@ function listRuns(
   dayStartMs: number,
 ): ScheduledRun[] {
   const lastRunsByBlockId = new Map<string, ScheduledRun>();
-  return [...timetable.tripsByCalendar]
-    .flatMap(([calendar, trips]) => (isServiceActive(calendar, serviceDate) ? trips : []))
+  return timetable.services
+    .filter((service) => isServiceActive(service.calendar, serviceDate))
+    .flatMap((service) =>
+      Array.from(service.templatesByTripId, ([id, template]): Trip => ({ id, ...template })),
+    )
     .sort((a, b) => a.startSeconds - b.startSeconds || compareText(a.id, b.id))
     .map((trip) => {
       const run: ScheduledRun = {
@@ -52,11 +56,6 @@ function listRuns(
       }
       return run;
     });
-}
-
-function getLastArrivalMs({ trip, startMs }: ScheduledRun): number {
-  const { patternStops } = trip.pattern;
-  return startMs + getItem(patternStops, patternStops.length - 1).arrivalOffsetSeconds * SECOND_MS;
 }
 
 /** Builds each index on first use: most days are only searched at one station. */
@@ -91,18 +90,13 @@ export function buildServiceDay(
 
   function listCalls(kind: keyof typeof CALL_FIELDS, stationId: string): readonly ScheduledCall[] {
     const cacheKey = `${cacheKeyPrefix}/${kind}/${stationId}`;
-    let scheduledCalls = callListCache.get(cacheKey);
-    if (!scheduledCalls) {
-      scheduledCalls = buildCallList(kind, stationId);
-      callListCache.set(cacheKey, scheduledCalls);
-    }
-    return scheduledCalls;
+    return getOrInsert(callListCache, cacheKey, () => buildCallList(kind, stationId));
   }
 
   return {
     serviceDate,
     startMs,
-    endMs: runs.reduce((endMs, run) => Math.max(endMs, getLastArrivalMs(run)), startMs),
+    endMs: runs.reduce((endMs, run) => Math.max(endMs, getRunEndMs(run)), startMs),
     runs,
     findRun: (tripId) => getRunsByTripId().get(tripId),
     listRunsByTripNumber: (tripNumber) => getRunsByTripNumber().get(tripNumber) ?? [],

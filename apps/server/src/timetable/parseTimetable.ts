@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import type { RegionConfig } from '../region/RegionConfig';
-import { buildTrips } from './buildTrips';
+import { buildServices } from './buildServices';
 import { GtfsArchive } from './gtfs/GtfsArchive';
 import { GtfsError } from './gtfs/GtfsError';
 import { listZipEntries } from './gtfs/listZipEntries';
@@ -13,6 +13,7 @@ import { readTimeZone } from './gtfs/readTimeZone';
 import { readTrips } from './gtfs/readTrips';
 import { findServiceDateRange } from './ServiceCalendar';
 import { buildStations } from './stations/buildStations';
+import { StopPatternPool } from './StopPatternPool';
 import type { Timetable } from './Timetable';
 
 const VERSION_LENGTH = 16;
@@ -28,13 +29,10 @@ export async function parseTimetable(archive: Buffer, region: RegionConfig): Pro
   const { stopTimeTable, stopsByMode } = await readStopTimes(gtfsArchive, tripsById, stopsById);
 
   const stationsByStopId = buildStations(stopsById.values(), stopsByMode, region);
-  const { tripsByCalendar, patternsByStationId } = buildTrips(
-    tripsById.values(),
-    stopTimeTable,
-    stationsByStopId,
-  );
+  const patternPool = new StopPatternPool(stationsByStopId);
+  const services = buildServices(tripsById.values(), stopTimeTable, patternPool);
 
-  const serviceDateRange = findServiceDateRange(tripsByCalendar.keys());
+  const serviceDateRange = findServiceDateRange(services.map((service) => service.calendar));
   if (!serviceDateRange) {
     throw new GtfsError('The timetable is empty: no trip has two stop times and a service date');
   }
@@ -51,7 +49,7 @@ export async function parseTimetable(archive: Buffer, region: RegionConfig): Pro
     stationsByStopId,
     lines: [...new Set(linesByRouteId.values())],
     linesByRouteId,
-    tripsByCalendar,
-    patternsByStationId,
+    services,
+    patternsByStationId: patternPool.groupPatternsByStation(),
   };
 }

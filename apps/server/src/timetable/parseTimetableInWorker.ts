@@ -17,9 +17,11 @@ export async function parseTimetableInWorker(
   signal?: AbortSignal,
 ): Promise<Timetable> {
   const { port1: receivingPort, port2: resultPort } = new MessageChannel();
+  // Transferring a copy takes half the memory of cloning the original.
+  const archiveCopy = new Uint8Array(archive).buffer;
   const worker = new Worker(require.resolve('./timetableWorker'), {
-    workerData: { archive, region, resultPort } satisfies TimetableWorkerData,
-    transferList: [resultPort],
+    workerData: { archive: archiveCopy, region, resultPort } satisfies TimetableWorkerData,
+    transferList: [archiveCopy, resultPort],
     resourceLimits: RESOURCE_LIMITS,
   });
   try {

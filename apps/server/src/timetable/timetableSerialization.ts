@@ -1,20 +1,31 @@
 import { setImmediate } from 'node:timers/promises';
 import { Deserializer, Serializer } from 'node:v8';
 
-import type { Timetable } from './Timetable';
+import type { Timetable, TripTemplate } from './Timetable';
 
 // A timetable in one worker message would block the receiving thread while it is deserialized.
-// Its trips are therefore written one by one, to be read in batches. V8 writes each object once per
-// serializer, so the timetable that follows holds only references to them.
+// Its parts are therefore written first, in batches that can be read one at a time. V8 writes each
+// object once per serializer, so the timetable that follows holds only references to them.
 
-const TRIPS_PER_BATCH = 250;
+const TEMPLATES_PER_BATCH = 100;
 
-export function serializeTimetable(timetable: Timetable): Buffer<ArrayBuffer> {
-  const trips = [...timetable.tripsByCalendar.values()].flat();
+function listBatches({ services }: Timetable): unknown[] {
+  const templates = [
+    ...new Set(services.flatMap((service) => [...service.templatesByTripId.values()])),
+  ];
+  const templateBatches: TripTemplate[][] = [];
+  for (let index = 0; index < templates.length; index += TEMPLATES_PER_BATCH) {
+    templateBatches.push(templates.slice(index, index + TEMPLATES_PER_BATCH));
+  }
+  return [...templateBatches, ...services];
+}
+
+export function serializeTimetable(timetable: Timetable): Buffer {
+  const batches = listBatches(timetable);
   const serializer = new Serializer();
   serializer.writeHeader();
-  serializer.writeUint32(trips.length);
-  trips.forEach((trip) => serializer.writeValue(trip));
+  serializer.writeUint32(batches.length);
+  batches.forEach((batch) => serializer.writeValue(batch));
   serializer.writeValue(timetable);
   return serializer.releaseBuffer();
 }
@@ -23,12 +34,10 @@ export function serializeTimetable(timetable: Timetable): Buffer<ArrayBuffer> {
 export async function deserializeTimetable(bytes: Uint8Array): Promise<Timetable> {
   const deserializer = new Deserializer(bytes);
   deserializer.readHeader();
-  const tripCount = deserializer.readUint32();
-  for (let tripIndex = 0; tripIndex < tripCount; tripIndex += 1) {
+  const batchCount = deserializer.readUint32();
+  for (let batchIndex = 0; batchIndex < batchCount; batchIndex += 1) {
     deserializer.readValue();
-    if (tripIndex % TRIPS_PER_BATCH === 0) {
-      await setImmediate();
-    }
+    await setImmediate();
   }
   return deserializer.readValue() as Timetable;
 }

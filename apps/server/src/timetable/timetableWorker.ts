@@ -5,16 +5,15 @@ import { parseTimetable } from './parseTimetable';
 import { serializeTimetable } from './timetableSerialization';
 
 export interface TimetableWorkerData {
-  /** A `Buffer` reaches a worker as a plain `Uint8Array`. */
-  archive: Uint8Array;
+  archive: ArrayBuffer;
   region: RegionConfig;
   /** Receives the serialized timetable. */
   resultPort: MessagePort;
 }
 
 async function postTimetable({ archive, region, resultPort }: TimetableWorkerData): Promise<void> {
-  const archiveBuffer = Buffer.from(archive.buffer, archive.byteOffset, archive.byteLength);
-  resultPort.postMessage(serializeTimetable(await parseTimetable(archiveBuffer, region)));
+  const timetable = await parseTimetable(Buffer.from(archive), region);
+  resultPort.postMessage(serializeTimetable(timetable));
 }
 
 // A rejection ends the worker, and reaches the main thread as the worker's `error` event.

@@ -7,7 +7,7 @@ import type { ZipEntry } from './listZipEntries';
 import { readCsvRecords } from './readCsvRecords';
 
 interface Header {
-  indexesByColumn: ReadonlyMap<string, number>;
+  indexesByColumn: Readonly<Record<string, number>>;
   fieldCount: number;
 }
 
@@ -30,7 +30,7 @@ function parseHeader(fileName: string, fields: string[], requiredColumns: string
   if (missingColumn) {
     throw new GtfsError(`${fileName} has no column ${missingColumn} in its comma-separated header`);
   }
-  return { indexesByColumn, fieldCount: fields.length };
+  return { indexesByColumn: Object.fromEntries(indexesByColumn), fieldCount: fields.length };
 }
 
 function isBlank(field: string): boolean {

@@ -9,7 +9,7 @@ export class GtfsRow {
   constructor(
     private readonly fileName: string,
     readonly lineNumber: number,
-    private readonly indexesByColumn: ReadonlyMap<string, number>,
+    private readonly indexesByColumn: Readonly<Record<string, number>>,
     private readonly fields: readonly string[],
   ) {}
 
@@ -77,7 +77,7 @@ export class GtfsRow {
   }
 
   private getField(column: string): string {
-    const index = this.indexesByColumn.get(column);
+    const index = this.indexesByColumn[column];
     return index === undefined ? '' : (this.fields[index] ?? '');
   }
 }

@@ -16,72 +16,69 @@ export interface GtfsStopTime {
 }
 
 const FIELD = {
-  previousRowIndex: 0,
-  lineNumber: 1,
-  stopIndex: 2,
-  stopSequence: 3,
-  arrivalSeconds: 4,
-  departureSeconds: 5,
-  flags: 6,
+  previousLineNumber: 0,
+  stopSequence: 1,
+  arrivalSeconds: 2,
+  departureSeconds: 3,
+  stopIndexAndFlags: 4,
 } as const;
 const FIELD_COUNT = Object.keys(FIELD).length;
-const FLAG = { canBoard: 1, canAlight: 2 } as const;
-const ROWS_PER_PAGE = 16_384;
-const NO_ROW = -1;
+const FLAG = { canBoard: 0b01, canAlight: 0b10 } as const;
+const FLAG_BIT_COUNT = 2;
+const LINES_PER_PAGE = 16_384;
+/** Line numbers start at 1. */
+const NO_LINE = 0;
 
 /**
- * Holds all of stop_times.txt, whose rows can come in any order. Millions of rows would take three
- * times the memory as objects, so they are stored as integers, with one linked list per trip.
+ * Holds all of stop_times.txt, whose rows can come in any order. Millions of rows would take four
+ * times the memory as objects, so they are stored as integers, indexed by line number. Each row
+ * links to the previous row of its trip.
  */
 export class StopTimeTable {
   private readonly pages: Int32Array[] = [];
-  private readonly lastRowIndexByTrip: Int32Array;
-  private rowCount = 0;
+  private readonly lastLineNumbersByTrip: Int32Array;
 
   /** `stops` is ordered by `GtfsStop.index`. */
   constructor(
     tripCount: number,
     private readonly stops: readonly GtfsStop[],
   ) {
-    this.lastRowIndexByTrip = new Int32Array(tripCount).fill(NO_ROW);
+    this.lastLineNumbersByTrip = new Int32Array(tripCount).fill(NO_LINE);
   }
 
   addStopTime(tripIndex: number, stopTime: GtfsStopTime): void {
-    const offset = (this.rowCount % ROWS_PER_PAGE) * FIELD_COUNT;
-    if (offset === 0) {
-      this.pages.push(new Int32Array(ROWS_PER_PAGE * FIELD_COUNT));
-    }
-    const page = getItem(this.pages, this.pages.length - 1);
-    page[offset + FIELD.previousRowIndex] = getItem(this.lastRowIndexByTrip, tripIndex);
-    page[offset + FIELD.lineNumber] = stopTime.lineNumber;
-    page[offset + FIELD.stopIndex] = stopTime.stop.index;
+    const { lineNumber, stop, canBoard, canAlight } = stopTime;
+    const pageIndex = Math.floor(lineNumber / LINES_PER_PAGE);
+    const page = (this.pages[pageIndex] ??= new Int32Array(LINES_PER_PAGE * FIELD_COUNT));
+    const offset = (lineNumber % LINES_PER_PAGE) * FIELD_COUNT;
+    const flags = (canBoard ? FLAG.canBoard : 0) | (canAlight ? FLAG.canAlight : 0);
+    page[offset + FIELD.previousLineNumber] = getItem(this.lastLineNumbersByTrip, tripIndex);
     page[offset + FIELD.stopSequence] = stopTime.stopSequence;
     page[offset + FIELD.arrivalSeconds] = stopTime.arrivalSeconds;
     page[offset + FIELD.departureSeconds] = stopTime.departureSeconds;
-    page[offset + FIELD.flags] =
-      (stopTime.canBoard ? FLAG.canBoard : 0) | (stopTime.canAlight ? FLAG.canAlight : 0);
-    this.lastRowIndexByTrip[tripIndex] = this.rowCount;
-    this.rowCount += 1;
+    page[offset + FIELD.stopIndexAndFlags] = (stop.index << FLAG_BIT_COUNT) | flags;
+    this.lastLineNumbersByTrip[tripIndex] = lineNumber;
   }
 
   /** Lists a trip's rows by `stop_sequence`. */
   listStopTimes(tripIndex: number): GtfsStopTime[] {
     const stopTimes: GtfsStopTime[] = [];
-    let rowIndex = getItem(this.lastRowIndexByTrip, tripIndex);
-    while (rowIndex !== NO_ROW) {
-      const page = getItem(this.pages, Math.floor(rowIndex / ROWS_PER_PAGE));
-      const offset = (rowIndex % ROWS_PER_PAGE) * FIELD_COUNT;
-      const flags = getItem(page, offset + FIELD.flags);
+    let lineNumber = getItem(this.lastLineNumbersByTrip, tripIndex);
+    while (lineNumber !== NO_LINE) {
+      const page = getItem(this.pages, Math.floor(lineNumber / LINES_PER_PAGE));
+      const offset = (lineNumber % LINES_PER_PAGE) * FIELD_COUNT;
+      const readField = (field: number): number => page[offset + field] ?? 0;
+      const stopIndexAndFlags = readField(FIELD.stopIndexAndFlags);
       stopTimes.push({
-        lineNumber: getItem(page, offset + FIELD.lineNumber),
-        stop: getItem(this.stops, getItem(page, offset + FIELD.stopIndex)),
-        stopSequence: getItem(page, offset + FIELD.stopSequence),
-        arrivalSeconds: getItem(page, offset + FIELD.arrivalSeconds),
-        departureSeconds: getItem(page, offset + FIELD.departureSeconds),
-        canBoard: (flags & FLAG.canBoard) !== 0,
-        canAlight: (flags & FLAG.canAlight) !== 0,
+        lineNumber,
+        stop: getItem(this.stops, stopIndexAndFlags >> FLAG_BIT_COUNT),
+        stopSequence: readField(FIELD.stopSequence),
+        arrivalSeconds: readField(FIELD.arrivalSeconds),
+        departureSeconds: readField(FIELD.departureSeconds),
+        canBoard: (stopIndexAndFlags & FLAG.canBoard) !== 0,
+        canAlight: (stopIndexAndFlags & FLAG.canAlight) !== 0,
       });
-      rowIndex = getItem(page, offset + FIELD.previousRowIndex);
+      lineNumber = readField(FIELD.previousLineNumber);
     }
     return stopTimes.sort((a, b) => a.stopSequence - b.stopSequence || a.lineNumber - b.lineNumber);
   }

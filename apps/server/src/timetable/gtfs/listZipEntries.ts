@@ -1,4 +1,4 @@
-import { crc32 } from 'node:zlib';
+import { crc32, createInflateRaw } from 'node:zlib';
 
 import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
 
@@ -14,6 +14,8 @@ export interface ZipEntry {
   readText: () => AsyncIterable<string>;
 }
 
+const STORED_METHOD = 0;
+const INFLATE_CHUNK_BYTES = 65_536;
 /** The "end of central directory" record, which ends with the length of the comment after it. */
 const END_RECORD = { signature: Buffer.from('504b0506', 'hex'), byteLength: 22 };
 
@@ -27,13 +29,31 @@ function removeTrailingBytes(archive: Buffer): Buffer {
   return archive.subarray(0, commentOffset + archive.readUInt16LE(commentOffset - 2));
 }
 
+/** Inflates here, because yauzl's own 16 kB chunks take twice the CPU time. */
+async function openEntry(zipFile: ZipFile, entry: Entry): Promise<AsyncIterable<Buffer>> {
+  if (!entry.canDecodeFileData()) {
+    throw new Error('it is encrypted, or compressed with a method other than Deflate');
+  }
+  const rawStream = await zipFile.openReadStreamPromise(entry, { decodeFileData: false });
+  return entry.compressionMethod === STORED_METHOD
+    ? rawStream
+    : rawStream.pipe(createInflateRaw({ chunkSize: INFLATE_CHUNK_BYTES }));
+}
+
 async function* readText(zipFile: ZipFile, entry: Entry): AsyncIterable<string> {
   try {
-    const chunks: AsyncIterable<Buffer> = await zipFile.openReadStreamPromise(entry);
     const decoder = new TextDecoder('utf-8', { fatal: true });
-    // yauzl does not verify checksums.
+    let byteCount = 0;
     let checksum = 0;
-    for await (const chunk of chunks) {
+    for await (const chunk of await openEntry(zipFile, entry)) {
+      byteCount += chunk.length;
+      if (byteCount > entry.uncompressedSize) {
+        throw new Error(`it exceeds its declared size of ${entry.uncompressedSize} bytes`);
+      }
+      // PostgreSQL cannot store NUL, so a name that held one would block notifications.
+      if (chunk.includes(0)) {
+        throw new Error('it contains NUL bytes; the encoding must be UTF-8');
+      }
       checksum = crc32(chunk, checksum);
       yield decoder.decode(chunk, { stream: true });
     }

@@ -45,7 +45,7 @@ function addException({ exceptions }: ServiceCalendar, row: GtfsRow): void {
   const date = row.getValue('date', dateSchema);
   const isAdded = row.getValue('exception_type', exceptionTypeSchema) === SERVICE_ADDED;
   if (exceptions.get(date) === !isAdded) {
-    throw row.createError('date', 'must not be both added and removed for one service_id');
+    throw row.createError('date', 'must not be both added and removed');
   }
   exceptions.set(date, isAdded);
 }

@@ -27,6 +27,7 @@ export function readCsvRecords(
 ): Promise<void> {
   const textStream = Readable.from(textChunks);
   let receivedLength = 0;
+  let hasQuotes = false;
   let lineNumber = 1;
 
   function handleChunk({ data, errors, meta }: ParseResult<string[]>): void {
@@ -37,7 +38,7 @@ export function readCsvRecords(
         throw createLineError(fileName, lineNumber, 'a quoted field is malformed');
       }
       onRecord(fields, lineNumber);
-      lineNumber += countLines(fields);
+      lineNumber += hasQuotes ? countLines(fields) : 1;
     });
     if (receivedLength - meta.cursor > MAX_ROW_LENGTH) {
       const reason = `the row exceeds ${MAX_ROW_LENGTH} characters, or a quote is not closed`;
@@ -47,12 +48,15 @@ export function readCsvRecords(
 
   textStream.on('data', (text: string) => {
     receivedLength += text.length;
+    hasQuotes ||= text.includes('"');
   });
   return new Promise((resolve, reject) => {
     textStream.on('error', reject);
     parse<string[]>(textStream, {
       delimiter: ',',
       newline: '\n',
+      // Despite its name, that mode is slower: it calls `split` for each row.
+      fastMode: false,
       chunk: handleChunk,
       complete: () => resolve(),
       error: (error) => {
