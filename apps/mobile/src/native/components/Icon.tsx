@@ -98,7 +98,7 @@ const ICONS: Record<IconName, LucideIcon> = {
   x: X,
 };
 
-export function Icon({ name, size, colour, isFilled }: IconProps): ReactElement {
+export function Icon({ name, size, colour }: IconProps): ReactElement {
   const NamedIcon = ICONS[name];
-  return <NamedIcon size={size} color={colour} fill={isFilled ? colour : 'none'} />;
+  return <NamedIcon size={size} color={colour} />;
 }

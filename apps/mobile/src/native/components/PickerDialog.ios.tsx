@@ -1,9 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useTheme } from '@shopify/restyle';
 import { type ReactElement, useState } from 'react';
 import { Button, Modal, Pressable, StyleSheet, View } from 'react-native';
 
-import type { Theme } from '../../theme/themes';
+import { Box } from '../../components/base/Box';
+import { useTheme } from '../../theme/useTheme';
 import type { PickerDialogProps } from './PickerDialogProps';
 
 const PICKER_PROPS_BY_MODE = {
@@ -20,25 +20,23 @@ export function PickerDialog({
   onCancel,
   ...limits
 }: PickerDialogProps): ReactElement {
-  const { colors, borderRadii, spacing } = useTheme<Theme>();
+  const { colors } = useTheme();
   const [selection, setSelection] = useState(value);
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
       <View style={styles.backdrop} onAccessibilityEscape={onCancel}>
         <Pressable accessible={false} style={styles.dismissArea} onPress={onCancel} />
-        <View
-          style={{
-            backgroundColor: colors.surface,
-            borderTopLeftRadius: borderRadii.l,
-            borderTopRightRadius: borderRadii.l,
-            paddingBottom: spacing.xxl,
-          }}
+        <Box
+          backgroundColor="surface"
+          borderTopLeftRadius="l"
+          borderTopRightRadius="l"
+          paddingBottom="xxl"
         >
-          <View style={[styles.buttons, { padding: spacing.s }]}>
+          <Box flexDirection="row" justifyContent="space-between" padding="s">
             <Button title="Cancel" color={colors.accent} onPress={onCancel} />
             <Button title="Done" color={colors.accent} onPress={() => onConfirm(selection)} />
-          </View>
+          </Box>
           <DateTimePicker
             {...PICKER_PROPS_BY_MODE[mode]}
             {...limits}
@@ -48,7 +46,7 @@ export function PickerDialog({
             accentColor={colors.accent}
             style={styles.picker}
           />
-        </View>
+        </Box>
       </View>
     </Modal>
   );
@@ -57,6 +55,5 @@ export function PickerDialog({
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.4)' },
   dismissArea: { flex: 1 },
-  buttons: { flexDirection: 'row', justifyContent: 'space-between' },
   picker: { alignSelf: 'center' },
 });

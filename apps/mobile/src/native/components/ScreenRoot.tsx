@@ -1,10 +1,9 @@
-import { useTheme } from '@shopify/restyle';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import type { Theme } from '../../theme/themes';
+import { useTheme } from '../../theme/useTheme';
 
 function KeyboardAvoidingContent({ children }: PropsWithChildren): ReactElement {
   // The keyboard's position counts from the top of the window, and a screen starts below its top bar.
@@ -25,7 +24,7 @@ function KeyboardAvoidingContent({ children }: PropsWithChildren): ReactElement 
 
 /** The safe area is the part of this screen that no bar covers, a floating iOS tab bar included. */
 export function ScreenRoot({ children }: PropsWithChildren): ReactElement {
-  const { colors } = useTheme<Theme>();
+  const { colors } = useTheme();
 
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>

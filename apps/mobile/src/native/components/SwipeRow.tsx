@@ -1,14 +1,14 @@
-import { useTheme } from '@shopify/restyle';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { Text } from '../../components/base/Text';
 import type { SwipeRowProps } from '../../platform/DeviceComponents';
-import type { Theme } from '../../theme/themes';
+import { useTheme } from '../../theme/useTheme';
 
 export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactElement {
-  const { colors, spacing, textVariants } = useTheme<Theme>();
+  const { colors, spacing } = useTheme();
 
   function renderDeleteButton(): ReactElement {
     return (
@@ -23,12 +23,7 @@ export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactElement {
           pressed && styles.pressed,
         ]}
       >
-        <Text
-          style={[
-            styles.label,
-            { color: colors.textInverse, fontSize: textVariants.heading.fontSize },
-          ]}
-        >
+        <Text variant="heading" color="textInverse">
           Delete
         </Text>
       </Pressable>
@@ -49,5 +44,4 @@ export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactElement {
 const styles = StyleSheet.create({
   button: { justifyContent: 'center' },
   pressed: { opacity: 0.8 },
-  label: { fontWeight: '600' },
 });

@@ -1,15 +1,14 @@
 import { CircleLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
-import { useTheme } from '@shopify/restyle';
 import type { ReactElement } from 'react';
 
 import type { VehicleMapProps } from '../../platform/DeviceComponents';
-import type { Theme } from '../../theme/themes';
+import { useTheme } from '../../theme/useTheme';
 
 /** Bus stops outnumber rail stations ten to one, so they appear only at street scale. */
 const IS_SHOWN = ['any', ['get', 'isRail'], ['>=', ['zoom'], 12]] as const;
 
 export function StationLayers({ stations }: Pick<VehicleMapProps, 'stations'>): ReactElement {
-  const { colors } = useTheme<Theme>();
+  const { colors } = useTheme();
 
   return (
     <ShapeSource id="stations" shape={stations}>

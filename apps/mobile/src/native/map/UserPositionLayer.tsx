@@ -1,13 +1,12 @@
 import type { Coordinates } from '@departure-tracker/domain';
 import { CircleLayer, ShapeSource } from '@rnmapbox/maps';
-import { useTheme } from '@shopify/restyle';
 import type { ReactElement } from 'react';
 
-import type { Theme } from '../../theme/themes';
+import { useTheme } from '../../theme/useTheme';
 
 /** Drawn from the app's own position: Mapbox's location puck would start a second location client. */
 export function UserPositionLayer({ position }: { position: Coordinates }): ReactElement {
-  const { colors } = useTheme<Theme>();
+  const { colors } = useTheme();
 
   return (
     <ShapeSource

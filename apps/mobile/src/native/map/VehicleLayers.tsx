@@ -1,5 +1,4 @@
 import { CircleLayer, Images, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
-import { useTheme } from '@shopify/restyle';
 import type { Feature } from 'geojson';
 import type { ReactElement } from 'react';
 
@@ -7,7 +6,7 @@ import busMarker from '../../../assets/images/marker-bus.png';
 import headingMarker from '../../../assets/images/marker-heading.png';
 import trainMarker from '../../../assets/images/marker-train.png';
 import type { VehicleMapProps } from '../../platform/DeviceComponents';
-import type { Theme } from '../../theme/themes';
+import { useTheme } from '../../theme/useTheme';
 
 // Prefixed, because Mapbox's styles already have an image named "bus".
 const IMAGES = {
@@ -20,7 +19,7 @@ export function VehicleLayers({
   vehicles,
   onSelectVehicle,
 }: Pick<VehicleMapProps, 'vehicles' | 'onSelectVehicle'>): ReactElement {
-  const { colors } = useTheme<Theme>();
+  const { colors } = useTheme();
 
   function handlePress({ features }: { features: Feature[] }): void {
     const runKey: unknown = features[0]?.properties?.runKey;

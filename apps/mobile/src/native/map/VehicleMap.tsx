@@ -1,10 +1,10 @@
 import { MapView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
-import { useTheme } from '@shopify/restyle';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VehicleMapProps } from '../../platform/DeviceComponents';
-import { type Theme, themes } from '../../theme/themes';
+import { themes } from '../../theme/themes';
+import { useTheme } from '../../theme/useTheme';
 import { MapCamera } from './MapCamera';
 import { StationLayers } from './StationLayers';
 import { useMapLoadHandlers } from './useMapLoadHandlers';
@@ -32,7 +32,7 @@ export function VehicleMap({
   onSelectVehicle,
   onAvailabilityChange,
 }: VehicleMapProps & { accessToken: string | undefined }): ReactElement | null {
-  const theme = useTheme<Theme>();
+  const theme = useTheme();
   const loadHandlers = useMapLoadHandlers(onAvailabilityChange);
   const [isConfigured, setIsConfigured] = useState(false);
   const reportUnavailable = useEffectEvent(() => onAvailabilityChange(false));

@@ -8,10 +8,12 @@ import type { Unsubscribe } from '../../platform/Device';
  */
 export class VisibleScreenTracker {
   private componentId: string | undefined;
+  private readonly appearedComponentIds = new Set<string>();
   private readonly listeners = new Set<() => void>();
 
   private readonly subscriptions = [
     Navigation.events().registerComponentDidAppearListener(({ componentId }) => {
+      this.appearedComponentIds.add(componentId);
       this.setComponentId(componentId);
     }),
     Navigation.events().registerComponentDidDisappearListener(({ componentId }) => {
@@ -25,6 +27,13 @@ export class VisibleScreenTracker {
   /** Returns undefined during a transition. */
   findComponentId(): string | undefined {
     return this.componentId;
+  }
+
+  /** Returns undefined until the screen has first appeared. */
+  findVisibility(componentId: string): boolean | undefined {
+    return this.appearedComponentIds.has(componentId)
+      ? componentId === this.componentId
+      : undefined;
   }
 
   readonly subscribe = (listener: () => void): Unsubscribe => {

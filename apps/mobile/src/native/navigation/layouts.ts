@@ -32,11 +32,12 @@ export function getStackId(tabName: TabName): string {
 export function createScreenLayout<Name extends ScreenName>(
   name: Name,
   screenProps: ScreenPropsByName[Name],
+  { isTabRoot = false } = {},
 ): Layout {
   return {
     component: {
       name,
-      passProps: { screenProps },
+      passProps: { screenProps, isTabRoot },
       options: { topBar: { title: { text: SCREEN_TITLES[name] } } },
     },
   };
@@ -52,7 +53,7 @@ function createTabLayout(tabName: TabName): Layout {
   return {
     stack: {
       id: getStackId(tabName),
-      children: [createScreenLayout(tabName, {})],
+      children: [createScreenLayout(tabName, {}, { isTabRoot: true })],
       options: {
         bottomTab: {
           text: SCREEN_TITLES[tabName],

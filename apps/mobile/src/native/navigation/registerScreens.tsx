@@ -12,6 +12,7 @@ interface RegisteredScreenProps {
   componentId: string;
   componentName: ScreenName;
   screenProps: ScreenPropsByName[ScreenName];
+  isTabRoot?: boolean;
 }
 
 export function registerScreens(app: App, visibleScreen: VisibleScreenTracker): void {
@@ -19,11 +20,13 @@ export function registerScreens(app: App, visibleScreen: VisibleScreenTracker): 
     componentId,
     componentName,
     screenProps,
+    isTabRoot,
   }: RegisteredScreenProps): ReactElement {
     const [navigator] = useState(() => createScreenNavigator(componentId, app.device.monitoring));
     const isVisible = useSyncExternalStore(
       visibleScreen.subscribe,
-      () => visibleScreen.findComponentId() === componentId,
+      // A pushed screen mounts only to be shown, so it can load its data during the transition.
+      () => visibleScreen.findVisibility(componentId) ?? !isTabRoot,
     );
 
     return (
