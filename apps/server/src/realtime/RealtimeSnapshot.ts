@@ -1,6 +1,6 @@
 import type { AlertUpdate, FeedName, VehicleUpdate } from '../feeds/FeedUpdate';
 
-export interface FeedState {
+interface FeedState {
   /** The feed's timestamp in its last good response. */
   timestampMs: number;
   hasLastPollFailed: boolean;
@@ -47,7 +47,7 @@ export interface PlatformAssignment {
   isListed: boolean;
 }
 
-export interface AlertRoot {
+interface AlertRoot {
   rootId: string;
   lastListedAtMs: number;
 }

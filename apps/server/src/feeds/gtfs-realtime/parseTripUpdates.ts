@@ -23,14 +23,17 @@ const stopTimeUpdateSchema = z.object({
   departure: stopTimeEventSchema,
 });
 
-const tripUpdateEntitySchema = z.object({
-  tripUpdate: z.object({
-    trip: tripDescriptorSchema,
-    vehicle: vehicleDescriptorSchema,
-    delay: z.number().optional(),
-    stopTimeUpdate: createBoundedListSchema(stopTimeUpdateSchema),
+/** Compiled, because it validates about 3,000 stop time updates per response at rush hour. */
+const tripUpdateEntitySchema = z.compile(
+  z.object({
+    tripUpdate: z.object({
+      trip: tripDescriptorSchema,
+      vehicle: vehicleDescriptorSchema,
+      delay: z.number().optional(),
+      stopTimeUpdate: createBoundedListSchema(stopTimeUpdateSchema),
+    }),
   }),
-});
+);
 
 export function parseTripUpdates(batch: RawBatch): FeedBatch<TripUpdate> {
   return parseEntities(batch, tripUpdateEntitySchema, ({ tripUpdate }) => ({
