@@ -1,14 +1,14 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { createAlert, createDelay } from '../../test/factories/createSnapshot';
 import { FakeFeedSource } from '../../test/fakes/FakeFeedSource';
-import { getInstant } from '../../test/feeds/getInstant';
+import { toInstant } from '../../test/transit/torontoTime';
 import { createTestLogger } from '../../test/support/createTestLogger';
 import { FakeClock } from '../../test/support/FakeClock';
 import { getStaleSinceMs } from '../realtime/getStaleSinceMs';
 import { TransitStore } from '../transit/TransitStore';
 import { createFeedTasks } from './createFeedTasks';
 
-const START_TIME = getInstant('07:50');
+const START_TIME = toInstant('07:50');
 let schedule, clock, feedSource, store, tasks, logLines;
 
 beforeAll(async () => {
@@ -116,7 +116,7 @@ describe('after a successful poll', () => {
   });
 
   it('logs a response that is older than the previous one', async () => {
-    clock.setTime(getInstant('07:49'));
+    clock.setTime(toInstant('07:49'));
 
     await pollFeeds();
 

@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { createCancellation, createDelay, createState } from '../../test/factories/createSnapshot';
-import { getInstant } from '../../test/feeds/getInstant';
+import { toInstant } from '../../test/transit/torontoTime';
 import { alignSnapshot } from './alignSnapshot';
 
 const TRIP = { id: '1000', lineId: 'LW', stops: 'OA 08:00, UN 08:30' };
@@ -10,7 +10,7 @@ const DELAY = createDelay({ tripId: '1000', delayMin: 8 });
 async function findAlignedPrediction(tripUpdate, tripChanges) {
   const oldSchedule = await createSchedule({ trips: [TRIP] });
   const newSchedule = await createSchedule({ trips: [{ ...TRIP, ...tripChanges }] });
-  const { snapshot } = createState(oldSchedule, getInstant('07:50'), { tripUpdates: [tripUpdate] });
+  const { snapshot } = createState(oldSchedule, toInstant('07:50'), { tripUpdates: [tripUpdate] });
   return alignSnapshot(snapshot, newSchedule).predictionsByRunKey.get('2026-11-09/1000');
 }
 

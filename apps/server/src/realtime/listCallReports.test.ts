@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { createTripUpdate } from '../../test/factories/createSnapshot';
-import { getInstant } from '../../test/feeds/getInstant';
+import { toInstant } from '../../test/transit/torontoTime';
 import { listCallReports } from './listCallReports';
 
 const THREE_STOPS = 'OA 08:00 #1, CL 08:10 #8, UN 08:30 #14';
@@ -54,7 +54,7 @@ describe('listCallReports', () => {
   });
 
   it('prefers timeMs to delaySeconds', async () => {
-    const departure = { timeMs: Date.parse(getInstant('08:08')), delaySeconds: 0 };
+    const departure = { timeMs: Date.parse(toInstant('08:08')), delaySeconds: 0 };
 
     expect(await listArrivalDelays(THREE_STOPS, [{ stopId: 'OA', departure }])).toEqual([
       480, 480, 480,

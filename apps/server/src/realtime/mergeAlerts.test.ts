@@ -1,13 +1,13 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { advanceState, createAlert, createState } from '../../test/factories/createSnapshot';
-import { getInstant } from '../../test/feeds/getInstant';
+import { toInstant } from '../../test/transit/torontoTime';
 
 /** Applies each list of alerts as one response, and returns the resulting alerts. */
 async function replayResponses(...responses) {
   const schedule = await createSchedule({
     trips: [{ id: '1000', lineId: 'LW', stops: 'OA 08:00, UN 08:30' }],
   });
-  const now = getInstant('08:00');
+  const now = toInstant('08:00');
   const { snapshot } = responses.reduce(
     (state, alerts) => advanceState(state, now, { alerts: alerts.map(createAlert) }),
     createState(schedule, now),

@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { advanceState, createState } from '../../test/factories/createSnapshot';
-import { getInstant } from '../../test/feeds/getInstant';
+import { toInstant } from '../../test/transit/torontoTime';
 
 let schedule;
 
@@ -15,7 +15,7 @@ beforeAll(async () => {
 
 function createCancelledState(tripNumber, time) {
   const cancellations = [{ tripNumber, isCancelled: true, skippedStopIds: [] }];
-  return createState(schedule, getInstant(time), { cancellations });
+  return createState(schedule, toInstant(time), { cancellations });
 }
 
 function listRunKeys({ snapshot }) {
@@ -42,7 +42,7 @@ describe('mergeCancellations', () => {
   it('resolves a cancelled bus stop to its station', () => {
     const cancellations = [{ tripNumber: '18990', isCancelled: false, skippedStopIds: ['00137'] }];
 
-    const { snapshot } = createState(schedule, getInstant('22:00'), { cancellations });
+    const { snapshot } = createState(schedule, toInstant('22:00'), { cancellations });
 
     expect([...snapshot.cancellationsByRunKey.values()]).toEqual([
       { isCancelled: false, skippedStationIds: ['OA'] },
@@ -52,7 +52,7 @@ describe('mergeCancellations', () => {
   it('reverses an entry that leaves the list before its run finishes', () => {
     const previousState = createCancelledState('1960', '07:00');
 
-    const state = advanceState(previousState, getInstant('08:29'), { cancellations: [] });
+    const state = advanceState(previousState, toInstant('08:29'), { cancellations: [] });
 
     expect(listRunKeys(state)).toEqual([]);
   });
@@ -60,7 +60,7 @@ describe('mergeCancellations', () => {
   it('keeps an entry that leaves the list after its run finishes', () => {
     const previousState = createCancelledState('1960', '07:00');
 
-    const state = advanceState(previousState, getInstant('08:31'), { cancellations: [] });
+    const state = advanceState(previousState, toInstant('08:31'), { cancellations: [] });
 
     expect(listRunKeys(state)).toEqual(['2026-11-09/1960']);
   });
@@ -68,7 +68,7 @@ describe('mergeCancellations', () => {
   it('keeps the entry of a night run when the list is reset at 03:00', () => {
     const previousState = createCancelledState('18990', '02:59');
 
-    const state = advanceState(previousState, getInstant('03:00'), { cancellations: [] });
+    const state = advanceState(previousState, toInstant('03:00'), { cancellations: [] });
 
     expect(listRunKeys(state)).toEqual(['2026-11-08/18990']);
   });

@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { advanceState, createState } from '../../test/factories/createSnapshot';
-import { getInstant } from '../../test/feeds/getInstant';
+import { toInstant } from '../../test/transit/torontoTime';
 
 let schedule;
 
@@ -14,8 +14,8 @@ beforeAll(async () => {
 function replayPlatforms(platformsByTime) {
   return Object.entries(platformsByTime).reduce(
     (state, [time, platform]) =>
-      advanceState(state, getInstant(time), { hubPlatforms: [{ tripNumber: '9000', platform }] }),
-    createState(schedule, getInstant('08:00')),
+      advanceState(state, toInstant(time), { hubPlatforms: [{ tripNumber: '9000', platform }] }),
+    createState(schedule, toInstant('08:00')),
   );
 }
 
@@ -35,7 +35,7 @@ describe('mergePlatforms', () => {
 
     expect(getAssignment(state).change).toEqual({
       previousPlatform: '9',
-      changedAtMs: Date.parse(getInstant('08:32')),
+      changedAtMs: Date.parse(toInstant('08:32')),
     });
   });
 
@@ -52,7 +52,7 @@ describe('mergePlatforms', () => {
   });
 
   it('keeps the platform of a run that has left the list', () => {
-    const state = advanceState(replayPlatforms({ '08:30': '9' }), getInstant('08:41'), {
+    const state = advanceState(replayPlatforms({ '08:30': '9' }), toInstant('08:41'), {
       hubPlatforms: [],
     });
 
@@ -65,7 +65,7 @@ describe('mergePlatforms', () => {
       platforms: [{ tripNumber: '9000', platform: '2' }],
     };
 
-    const state = advanceState(replayPlatforms({ '08:30': '9' }), getInstant('08:31'), {
+    const state = advanceState(replayPlatforms({ '08:30': '9' }), toInstant('08:31'), {
       stationPlatforms,
     });
 
@@ -79,7 +79,7 @@ describe('mergePlatforms', () => {
       platforms: [{ tripNumber: '9000', platform: '2' }],
     };
 
-    const { snapshot } = createState(schedule, getInstant('08:30'), { stationPlatforms });
+    const { snapshot } = createState(schedule, toInstant('08:30'), { stationPlatforms });
 
     expect(snapshot.feedStates.stationPlatforms.droppedCount).toBe(1);
   });

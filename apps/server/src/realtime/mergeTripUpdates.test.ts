@@ -8,7 +8,7 @@ import {
   createState,
   createTripUpdate,
 } from '../../test/factories/createSnapshot';
-import { getInstant } from '../../test/feeds/getInstant';
+import { toInstant } from '../../test/transit/torontoTime';
 import { applyFeedUpdate } from './applyFeedUpdate';
 
 let schedule;
@@ -25,8 +25,8 @@ beforeAll(async () => {
 /** Applies the responses in order. Each key is the local time of a response. */
 function replayPolls(tripUpdatesByTime) {
   return Object.entries(tripUpdatesByTime).reduce(
-    (state, [time, tripUpdates]) => advanceState(state, getInstant(time), { tripUpdates }),
-    createState(schedule, getInstant('07:00')),
+    (state, [time, tripUpdates]) => advanceState(state, toInstant(time), { tripUpdates }),
+    createState(schedule, toInstant('07:00')),
   );
 }
 
@@ -44,12 +44,12 @@ function createDelayFrom(fromStopId, delayMin) {
 
 describe('matching', () => {
   it("applies an undated update at 00:15 to the previous date's 24:20 run only", () => {
-    const departure = { timeMs: Date.parse(getInstant('00:26', '2026-11-14')) };
+    const departure = { timeMs: Date.parse(toInstant('00:26', '2026-11-14')) };
     const tripUpdates = [
       createTripUpdate({ tripId: '9140', stopTimeUpdates: [{ stopId: 'UN', departure }] }),
     ];
 
-    const { snapshot } = createState(schedule, getInstant('00:15', '2026-11-14'), { tripUpdates });
+    const { snapshot } = createState(schedule, toInstant('00:15', '2026-11-14'), { tripUpdates });
 
     expect([...snapshot.predictionsByRunKey]).toMatchObject([
       [
@@ -86,7 +86,7 @@ describe('matching', () => {
     const tripUpdates = [createDelayFrom('OA', 8)];
     const previousState = replayPolls({ '07:50': tripUpdates });
 
-    const state = advanceState(previousState, getInstant('07:51'), { tripUpdates });
+    const state = advanceState(previousState, toInstant('07:51'), { tripUpdates });
 
     expect(getPrediction(state)).toBe(getPrediction(previousState));
   });
@@ -206,7 +206,7 @@ describe('an arrival that is predicted for 08:46', () => {
     const frozenUpdate = createFeedUpdate('tripUpdates', { tripUpdates }, state.nowMs);
 
     const snapshot = applyFeedUpdate(
-      { ...state, nowMs: Date.parse(getInstant('08:50')) },
+      { ...state, nowMs: Date.parse(toInstant('08:50')) },
       frozenUpdate,
     );
 

@@ -8,9 +8,9 @@ import { TransitStore } from '../../src/transit/TransitStore';
 import { createSchedule } from '../factories/createSchedule';
 import { createTestLogger } from '../support/createTestLogger';
 import { FakeClock } from '../support/FakeClock';
-import { getInstant } from './getInstant';
+import { toInstant } from '../transit/torontoTime';
 
-const clock = new FakeClock(getInstant('07:00'));
+const clock = new FakeClock(toInstant('07:00'));
 let server, store, tasks;
 
 beforeEach(async () => {

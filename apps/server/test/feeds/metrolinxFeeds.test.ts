@@ -9,7 +9,7 @@ import {
   createUnionDeparture,
   METROLINX_PATHS,
 } from '../factories/metrolinxResponses';
-import { getInstant } from './getInstant';
+import { toInstant } from '../transit/torontoTime';
 import { useMetrolinxFeeds } from './useMetrolinxFeeds';
 
 const metrolinx = useMetrolinxFeeds();
@@ -23,7 +23,7 @@ function setPayload(path, payload, errorCode?) {
 
 describe('trip updates', () => {
   it('reads snake_case names and treats null as absent', async () => {
-    const departure = getInstant('08:08');
+    const departure = toInstant('08:08');
     const entity = createTripUpdateJson({
       tripId: '1000',
       serviceDate: '2026-11-09',
@@ -64,7 +64,7 @@ describe('vehicle positions', () => {
     const { entities } = await metrolinx.fetchFeed('vehiclePositions');
 
     expect(entities).toMatchObject([
-      { lat: 43.5, lon: -79.6, bearing: 217, updatedAtMs: Date.parse(getInstant('07:59:40')) },
+      { lat: 43.5, lon: -79.6, bearing: 217, updatedAtMs: Date.parse(toInstant('07:59:40')) },
     ]);
   });
 

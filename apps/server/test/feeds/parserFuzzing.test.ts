@@ -17,12 +17,12 @@ import {
   createUnionDeparture,
   METROLINX_PATHS,
 } from '../factories/metrolinxResponses';
+import { toInstant } from '../transit/torontoTime';
 import { encodeFeedMessage } from './encodeFeedMessage';
-import { getInstant } from './getInstant';
 import { useMetrolinxFeeds } from './useMetrolinxFeeds';
 
 const SEED = 20261109;
-const NOW = getInstant('08:00');
+const NOW = toInstant('08:00');
 const NOW_MS = Date.parse(NOW);
 
 const trip = { tripId: '1000', startDate: '20261109' };
@@ -128,7 +128,7 @@ function createByteMutations(bytes) {
 
 /** Whether `readUpdate` is refused with an UpstreamError, or its result gives a valid TripRun. */
 async function isHandled(readUpdate) {
-  const state = createState(metrolinx.schedule, getInstant('07:59'));
+  const state = createState(metrolinx.schedule, toInstant('07:59'));
   const run = state.schedule.findServiceDay('2026-11-09').findRun('1000');
   try {
     const snapshot = applyFeedUpdate(state, await readUpdate(state));

@@ -9,19 +9,19 @@ import { listScheduledCalls } from '../../src/runs/scheduledCalls';
 import { buildSchedule } from '../../src/timetable/buildSchedule';
 import { parseTimetable } from '../../src/timetable/parseTimetable';
 import { createSchedule, TEST_REGION } from '../factories/createSchedule';
-import { getInstant } from './getInstant';
+import { toInstant } from '../transit/torontoTime';
 
 const HOURLY_TIMES = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:10`);
 let sampleSchedule;
 
 beforeAll(async () => {
-  const archive = createSampleArchive(Date.parse(getInstant('00:00')));
+  const archive = createSampleArchive(Date.parse(toInstant('00:00')));
   sampleSchedule = buildSchedule([await parseTimetable(archive, TEST_REGION)]);
 });
 
 /** Polls every feed 10 minutes before `time` and at `time`, because a change needs two polls. */
 async function pollScenario(schedule, time) {
-  const timeMs = Date.parse(getInstant(time));
+  const timeMs = Date.parse(toInstant(time));
   const state = { schedule, snapshot: createEmptySnapshot(0) };
   for (const nowMs of [timeMs - 10 * MINUTE_MS, timeMs]) {
     state.nowMs = nowMs;

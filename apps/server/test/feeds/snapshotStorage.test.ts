@@ -9,7 +9,7 @@ import { advanceState, createAlert, createDelay, createState } from '../factorie
 import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestLogger } from '../support/createTestLogger';
 import { FakeClock } from '../support/FakeClock';
-import { getInstant } from './getInstant';
+import { toInstant } from '../transit/torontoTime';
 
 let schedule, database, dropDatabase, logger, logLines;
 
@@ -28,12 +28,12 @@ beforeEach(async () => {
 afterAll(() => dropDatabase());
 
 function createDependencies(time) {
-  const clock = new FakeClock(getInstant(time));
+  const clock = new FakeClock(toInstant(time));
   return { database, clock, logger, store: new TransitStore(clock) };
 }
 
 function createSnapshotAt(time, feeds?) {
-  return createState(schedule, getInstant(time), feeds).snapshot;
+  return createState(schedule, toInstant(time), feeds).snapshot;
 }
 
 async function saveSnapshotAt(time, snapshot) {
@@ -73,7 +73,7 @@ describe('the stored snapshot', () => {
 
     const state = advanceState(
       { schedule, snapshot: await restoreSnapshotAt('09:16') },
-      getInstant('09:16'),
+      toInstant('09:16'),
     );
 
     const { calls } = state.snapshot.predictionsByRunKey.get('2026-11-09/9000');
@@ -91,17 +91,17 @@ describe('the stored snapshot', () => {
 
       const { updatedAtMs } = await restoreSnapshotAt('07:53');
 
-      expect(updatedAtMs).toBe(Date.parse(getInstant('07:51')));
+      expect(updatedAtMs).toBe(Date.parse(toInstant('07:51')));
     },
   );
 
   it('is not replaced by a process that has received no response', async () => {
     await saveSnapshotAt('07:50', createSnapshotAt('07:50'));
-    await saveSnapshotAt('07:55', createEmptySnapshot(Date.parse(getInstant('07:55'))));
+    await saveSnapshotAt('07:55', createEmptySnapshot(Date.parse(toInstant('07:55'))));
 
     const { updatedAtMs } = await restoreSnapshotAt('07:56');
 
-    expect(updatedAtMs).toBe(Date.parse(getInstant('07:50')));
+    expect(updatedAtMs).toBe(Date.parse(toInstant('07:50')));
   });
 
   it('is ignored when it is dated in the future', async () => {
@@ -118,7 +118,7 @@ describe('the stored snapshot', () => {
 
     const { updatedAtMs } = await restoreSnapshotAt('07:51');
 
-    expect(updatedAtMs).toBe(Date.parse(getInstant('07:50')));
+    expect(updatedAtMs).toBe(Date.parse(toInstant('07:50')));
   });
 
   it('is ignored when it has another format version', async () => {

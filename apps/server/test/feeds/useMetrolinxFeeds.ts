@@ -2,8 +2,8 @@ import { createMetrolinxFeeds } from '../../src/feeds/metrolinx/createMetrolinxF
 import { createSchedule } from '../factories/createSchedule';
 import { startMetrolinxServer } from '../fakes/startMetrolinxServer';
 import { FakeClock } from '../support/FakeClock';
+import { toInstant } from '../transit/torontoTime';
 import { fetchFeed } from './fetchFeed';
-import { getInstant } from './getInstant';
 
 export const API_KEY = 'k3y-5ecret';
 
@@ -15,7 +15,7 @@ export function useMetrolinxFeeds() {
   const context = {};
 
   beforeEach(async () => {
-    const clock = new FakeClock(getInstant('08:00'));
+    const clock = new FakeClock(toInstant('08:00'));
     const server = await startMetrolinxServer({ apiKey: API_KEY, clock });
     const feeds = createMetrolinxFeeds({ apiKey: API_KEY, baseUrl: server.url });
     Object.assign(context, {

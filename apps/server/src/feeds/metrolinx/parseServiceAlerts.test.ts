@@ -1,6 +1,6 @@
 import { createSchedule } from '../../../test/factories/createSchedule';
 import { createServiceAlert } from '../../../test/factories/metrolinxResponses';
-import { getInstant } from '../../../test/feeds/getInstant';
+import { toInstant } from '../../../test/transit/torontoTime';
 import { parseServiceAlerts } from './parseServiceAlerts';
 
 let schedule;
@@ -17,7 +17,7 @@ beforeAll(async () => {
 
 function parseAlerts(...messages) {
   const batch = {
-    timestampMs: Date.parse(getInstant('08:00')),
+    timestampMs: Date.parse(toInstant('08:00')),
     rawEntities: messages.map(createServiceAlert),
   };
   return parseServiceAlerts(batch, schedule).entities;
