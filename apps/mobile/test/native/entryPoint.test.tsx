@@ -1,8 +1,11 @@
 import '@rnmapbox/maps/setup-jest';
 import 'react-native-gesture-handler/jestSetup';
 
-import { renderAsync, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
+import { Navigation } from 'react-native-navigation';
 
+import { themes } from '../../src/theme/themes';
 import { ApplicationMock } from './navigationMock';
 
 // Metro writes this file, so a fresh clone does not have it.
@@ -35,6 +38,7 @@ jest.mock(
 // The entry point never stops, so its timers and requests must not be real.
 jest.useFakeTimers();
 jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+const addAppearanceListener = jest.spyOn(Appearance, 'addChangeListener');
 jest.requireActual('../../index');
 
 it('reaches Onboarding on a first launch with no optional key', async () => {
@@ -42,4 +46,21 @@ it('reaches Onboarding on a first launch with no optional key', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Departure Tracker' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['mounted screens', 'mergeOptions'],
+  ['future screens', 'setDefaultOptions'],
+])('darkens the bars of %s when the system turns dark', async (_screens, command) => {
+  await renderAsync(<ApplicationMock entryPoint={jest.fn()} />);
+  const sendCommand = jest.spyOn(Navigation, command);
+  const [emitAppearanceChange] = addAppearanceListener.mock.lastCall;
+  jest.spyOn(Appearance, 'getColorScheme').mockReturnValue('dark');
+
+  act(() => emitAppearanceChange({ colorScheme: 'dark' }));
+
+  expect(sendCommand.mock.lastCall.at(-1)).toMatchObject({
+    topBar: { background: { color: themes.dark.colors.surface } },
+    bottomTabs: { backgroundColor: themes.dark.colors.surface },
+  });
 });

@@ -6,7 +6,7 @@ import { ApplicationMock, VISIBLE_SCREEN_TEST_ID } from '../../../test/native/na
 import { SCREEN_TITLES } from '../../app/screenTitles';
 import { createRootNavigator } from './createRootNavigator';
 import { createScreenNavigator } from './createScreenNavigator';
-import { DEFAULT_OPTIONS } from './options';
+import { createDefaultOptions } from './options';
 import { VisibleScreenTracker } from './VisibleScreenTracker';
 
 const monitoring = { captureError: jest.fn() };
@@ -32,7 +32,7 @@ function createVisibleNavigator() {
 }
 
 beforeAll(() => {
-  Navigation.setDefaultOptions(DEFAULT_OPTIONS);
+  Navigation.setDefaultOptions(createDefaultOptions('light'));
   for (const name of Object.keys(SCREEN_TITLES)) {
     Navigation.registerComponent(name, () => () => null);
   }
