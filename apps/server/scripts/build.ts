@@ -2,9 +2,11 @@ import { buildSync } from 'esbuild';
 
 import { dependencies } from '../package.json';
 
+const [outputDirectory = 'dist'] = process.argv.slice(2);
+
 buildSync({
   entryPoints: { main: 'src/main.ts', timetableWorker: 'src/timetable/timetableWorker.ts' },
-  outdir: 'dist',
+  outdir: outputDirectory,
   bundle: true,
   platform: 'node',
   target: 'node20',

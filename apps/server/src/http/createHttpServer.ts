@@ -1,7 +1,8 @@
 import { maxHeaderSize } from 'node:http';
+import { constants as zlibConstants } from 'node:zlib';
 
 import { MINUTE_MS, SECOND_MS } from '@departure-tracker/domain';
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -18,6 +19,16 @@ import { logRequest } from './logRequest';
 const MAX_BODY_BYTES = 64 * 1024;
 /** An open app sends up to 10 requests a minute, and a carrier puts many behind one address. */
 const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
+
+/** Level 2 gives a board a tenth more bytes than the default levels, in half the CPU time. */
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
+  brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },
+  zlibOptions: { level: 2 },
+  // Up to this size, compression takes under a millisecond, and a stream only adds to its cost.
+  syncThreshold: 128 * 1024,
+  globalDecompression: false,
+};
 
 export interface HttpServerOptions {
   logger: FastifyBaseLogger;
@@ -58,9 +69,11 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     done();
   });
 
-  await server.register(helmet);
+  await server.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
+  });
   await server.register(rateLimit, { max: rateLimitPerMinute, timeWindow: MINUTE_MS });
-  await server.register(compress, { globalDecompression: false });
+  await server.register(compress, COMPRESSION_OPTIONS);
   await server.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Departure Tracker', version: '1.0.0' } },
     transform: jsonSchemaTransform,

@@ -74,6 +74,27 @@ it('resets the backoff after a successful run', async () => {
   expect(logLines).toMatchObject([{ retryDelayMs: 5000 }, { retryDelayMs: 5000 }]);
 });
 
+it('runs ahead of intervalMs on requestRun', async () => {
+  const { task, startTimesMs } = createTask(runFor300Ms, 1000);
+  task.runNow();
+  await jest.advanceTimersByTimeAsync(500);
+
+  task.requestRun();
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(startTimesMs).toEqual([0, 500]);
+});
+
+it('ignores requestRun during the backoff', async () => {
+  const { task, startTimesMs } = createTask(failRun);
+  await task.runNow();
+
+  task.requestRun();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(startTimesMs).toEqual([0, 5000]);
+});
+
 it('logs a failure with the task name and the cause', async () => {
   const { task, logLines } = createTask(failRun);
 

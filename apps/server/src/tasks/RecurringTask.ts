@@ -34,6 +34,13 @@ export class RecurringTask {
     return this.lastRun;
   }
 
+  /** Like `runNow`, but leaves a failing task to its backoff. For triggers that fire often. */
+  requestRun(): void {
+    if (this.failureCount === 0) {
+      void this.runNow();
+    }
+  }
+
   /** Aborts the current run and resolves when it has ended. */
   async stop(): Promise<void> {
     this.isStopped = true;

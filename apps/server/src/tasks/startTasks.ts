@@ -78,7 +78,7 @@ export async function startTasks(
   }
 
   await restoreSnapshot(dependencies);
-  store.on('snapshot', () => void notificationTask.runNow());
+  store.on('snapshot', () => notificationTask.requestRun());
   void runTasks([...tasks, snapshotSaveTask]);
 
   return {
