@@ -9,6 +9,7 @@ export async function saveObservedArrivals(
   arrivals: readonly ObservedArrival[],
 ): Promise<void> {
   const keyColumns = sql`line_id, trip_number, station_id, service_date, service_time_seconds`;
+  // The delays are numeric, which the insert rounds: a feed's time can have a fraction of a second.
   await sql`
     insert into observed_arrivals (${keyColumns}, delay_seconds)
     select distinct on (${keyColumns}) *

@@ -1,4 +1,5 @@
 import { DAY_MS, notificationsResponseSchema } from '@departure-tracker/domain';
+import { sql } from 'kysely';
 
 import { createFavourite } from '../factories/createFavourite';
 import { TEST_REGION } from '../factories/createSchedule';
@@ -79,4 +80,16 @@ it("omits another installation's entries", async () => {
   const { body } = await otherPhone.fetchNotifications();
 
   expect(body.notifications).toEqual([]);
+});
+
+it('lists at most 1,000 entries', async () => {
+  await sql`
+    insert into notification_history (install_id, service_date, kind, title, body, sent_at)
+    select ${phone.installId}, '2026-11-09', 'disruption', 'Title', 'Body', ${getInstant('05:00')}
+    from generate_series(1, 1001)
+  `.execute(server.database);
+
+  const { body } = await phone.fetchNotifications();
+
+  expect(body.notifications).toHaveLength(1000);
 });

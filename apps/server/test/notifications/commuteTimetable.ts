@@ -1,6 +1,4 @@
-import { parseLocalDateTime } from '../../src/time/zonedTime';
-
-const MONDAY = '2026-11-09';
+import { MONDAY, toInstant } from '../transit/torontoTime';
 
 /** Train 1000 continues as 9000. From 1002 to 9002 is a change of vehicle in 5 minutes. */
 export const COMMUTE_GTFS = {
@@ -24,8 +22,8 @@ export const COMMUTE_GTFS = {
 
 /** Converts a Toronto time such as `2026-11-14 07:40`. The date defaults to Monday 9 November. */
 export function getInstant(localTime: string) {
-  const localDateTime = localTime.includes(' ') ? localTime : `${MONDAY} ${localTime}`;
-  return new Date(parseLocalDateTime(localDateTime, 'America/Toronto')).toISOString();
+  const [clockTime, date] = localTime.split(' ').reverse();
+  return toInstant(clockTime, date);
 }
 
 /** Watches Monday's train 1000 from Oakville to Union. */

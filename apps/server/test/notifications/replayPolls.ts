@@ -13,6 +13,10 @@ import { COMMUTE_GTFS, createArrivalSubscription, getInstant } from './commuteTi
 
 const PREFS = { notificationsOn: true, guaranteeAlertsOn: true, leadMin: 90 };
 
+export function createRider(overrides = {}) {
+  return { ...PREFS, sentEntries: [], ...createFavourite(overrides) };
+}
+
 /**
  * Runs the rules, without a database, after each poll, and returns every notification with its
  * `time`. `polls` maps a time for `getInstant` to feed contents, where `failedFeed` names a feed
@@ -36,7 +40,7 @@ function replayPolls(polls, { schedule, journey, recipient, listNotifications, g
 export async function replayFavourite(polls, options = {}) {
   const { serviceDate = '2026-11-09', region = TEST_REGION, ...overrides } = options;
   const schedule = await createSchedule(COMMUTE_GTFS);
-  const recipient = { ...PREFS, ...createFavourite(overrides) };
+  const recipient = createRider(overrides);
   return replayPolls(polls, {
     schedule,
     journey: findFavouriteJourney(schedule, recipient, serviceDate),

@@ -1,17 +1,20 @@
 import { createFavourite } from '../factories/createFavourite';
+import { FakeFeedSource } from '../fakes/FakeFeedSource';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { publishAlerts } from '../notifications/commuteFeeds';
-import { COMMUTE_GTFS, getInstant, selectTrip } from '../notifications/commuteTimetable';
+import { getInstant, selectTrip } from '../notifications/commuteTimetable';
 import { pollAndDeliver } from '../notifications/pollAndDeliver';
+import { FakeClock } from '../support/FakeClock';
 import { startTestServer } from '../support/startTestServer';
 import { readFeedFile } from './readFeedFile';
 
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: getInstant('2026-11-07 12:00'), gtfs: COMMUTE_GTFS });
-  server.feedSource.setArchive(readFeedFile('gtfs/GO-GTFS-20261104.zip'));
-  await server.refreshTimetable();
+  const clock = new FakeClock(getInstant('2026-11-07 12:00'));
+  const feedSource = new FakeFeedSource(readFeedFile('gtfs/GO-GTFS-20261104.zip'), clock);
+  const testServer = await startTestServer({ gtfs: { trips: [] }, clock, feedSource });
+  server = { ...testServer, clock, feedSource };
 }, 300_000);
 
 afterAll(() => server.stop());

@@ -62,7 +62,7 @@ describe.each([
     createRow: () => phone.putInstallation({ favourites: [createFavourite()] }),
   },
 ])('$subject', ({ table, dayCount, createRow }) => {
-  it(`is kept until day ${dayCount} ends`, async () => {
+  it(`is kept at an age of exactly ${dayCount} days`, async () => {
     await createRow();
     server.clock.advanceBy(dayCount * DAY_MS);
 
@@ -71,7 +71,7 @@ describe.each([
     expect(await countRows(table)).toBe(1);
   });
 
-  it(`is deleted after day ${dayCount}`, async () => {
+  it(`is deleted at an age above ${dayCount} days`, async () => {
     await createRow();
     server.clock.advanceBy(dayCount * DAY_MS + 1);
 
