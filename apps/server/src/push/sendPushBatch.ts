@@ -28,17 +28,18 @@ export function sendPushBatch(
   pushes: readonly ClaimedPush[],
   timeoutMs: number,
 ): Promise<PushAttempt[]> {
-  const signal = AbortSignal.timeout(timeoutMs);
-  // Every request of the batch listens to this signal.
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const timer = setTimeout(() => abortController.abort(), timeoutMs);
+  // Every request of the batch can listen to this signal.
   setMaxListeners(Infinity, signal);
   const timeoutResult = once(signal, 'abort').then((): PushResult => ({
     outcome: 'temporaryFailure',
     reason: `timed out after ${timeoutMs} ms`,
   }));
-  return Promise.all(
-    pushes.map(async (push) => {
-      const result = await Promise.race([timeoutResult, sendClaimedPush(pushSender, push, signal)]);
-      return { ...result, push };
-    }),
-  );
+  const attempts = pushes.map(async (push) => {
+    const result = await Promise.race([timeoutResult, sendClaimedPush(pushSender, push, signal)]);
+    return { ...result, push };
+  });
+  return Promise.all(attempts).finally(() => clearTimeout(timer));
 }

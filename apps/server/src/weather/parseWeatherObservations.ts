@@ -5,6 +5,7 @@ import { describeIssues } from '../http/describeIssues';
 import { getIconCode } from './getIconCode';
 import type { WeatherObservation } from './WeatherTables';
 
+/** Has the limits of an id: it is short, not blank, and storable in PostgreSQL. */
 const conditionTextSchema = idSchema.refine((text) => text.toLowerCase() !== 'not observed');
 
 /** Automatic stations report no sky: they omit these fields, or leave them without a value. */

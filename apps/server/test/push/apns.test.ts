@@ -6,7 +6,6 @@ import { MINUTE_MS } from '@departure-tracker/domain';
 import { createApnsSender } from '../../src/push/apns/createApnsSender';
 import { sendApnsResponse, startApnsServer } from '../fakes/startApnsServer';
 import { FakeClock } from '../support/FakeClock';
-import { waitUntil } from '../support/waitUntil';
 import { createPushMessage, NOW } from './createPushMessage';
 import { decodeJwt } from './decodeJwt';
 import { generateApnsKey } from './generateApnsKey';
@@ -26,6 +25,11 @@ function sendPushes(pushCount) {
 
 function setResponse(status, errorBody?) {
   handleRequest.mockImplementation((stream) => sendApnsResponse(stream, status, errorBody));
+}
+
+function respondAfterGoaway(stream) {
+  stream.session.goaway();
+  sendApnsResponse(stream, 200);
 }
 
 function countProviderTokens() {
@@ -173,10 +177,7 @@ describe('the connection', () => {
   });
 
   it('is replaced without a failure after a graceful GOAWAY', async () => {
-    handleRequest.mockImplementationOnce((stream) => {
-      stream.session.goaway();
-      sendApnsResponse(stream, 200);
-    });
+    handleRequest.mockImplementationOnce(respondAfterGoaway);
 
     const results = [await sendPush(), await sendPush()];
 
@@ -185,10 +186,7 @@ describe('the connection', () => {
   });
 
   it('fails the pushes that were waiting for a stream at a GOAWAY', async () => {
-    handleRequest.mockImplementationOnce((stream) => {
-      stream.session.goaway();
-      sendApnsResponse(stream, 200);
-    });
+    handleRequest.mockImplementationOnce(respondAfterGoaway);
 
     const results = await Promise.allSettled(Array.from({ length: 20 }, () => sendPush()));
 
@@ -210,7 +208,6 @@ describe('the connection', () => {
     const abortController = new AbortController();
     handleRequest.mockImplementationOnce(() => abortController.abort());
     await expect(sendPush({}, abortController.signal)).rejects.toThrow('aborted');
-    await waitUntil(() => server.sessions[0].destroyed);
 
     await sendPush();
 

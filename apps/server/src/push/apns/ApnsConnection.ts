@@ -12,38 +12,45 @@ export interface ApnsResponse {
   body: string;
 }
 
-function openSession(baseUrl: string): ClientHttp2Session {
+interface SessionHandle {
+  session: ClientHttp2Session;
+  /** One function a session, so that a signal shared by a batch gets a single listener. */
+  abortSession: () => void;
+}
+
+function openSession(baseUrl: string): SessionHandle {
   // Node queues the requests beyond the peer's stream limit. APNs can start a connection with a
   // limit of 1, so assume that until its settings arrive.
   const session = connect(baseUrl, { peerMaxConcurrentStreams: 1 }, (_session, socket) => {
     // Keeps a NAT from discarding the connection in the hours between disruptions.
     socket.setKeepAlive(true, MINUTE_MS);
   });
-  return session.on('error', () => {
+  session.on('error', () => {
     // Without a listener the event would end the process. Each open stream gets the error too.
   });
+  return { session, abortSession: () => session.destroy(new Error('The connection was aborted')) };
 }
 
-/** One HTTP/2 connection, opened on first use and again after a GOAWAY, an error or a timeout. */
+/** One HTTP/2 connection, opened on first use and again after a GOAWAY, an error or an abort. */
 export class ApnsConnection {
-  private session: ClientHttp2Session | undefined;
+  private current: SessionHandle | undefined;
 
   constructor(private readonly baseUrl: string) {}
 
+  /** `signal` aborts the whole connection, because one that does not answer may be half-open. */
   sendRequest({ headers, body }: ApnsRequest, signal: AbortSignal): Promise<ApnsResponse> {
     return new Promise((resolve, reject) => {
-      const session = this.getSession();
-      const stream = session.request(headers, { signal });
+      signal.throwIfAborted();
+      const { session, abortSession } = this.getSession();
+      signal.addEventListener('abort', abortSession);
+
+      const stream = session.request(headers);
       let status: number | undefined;
       let responseBody = '';
       stream.on('response', (responseHeaders) => (status = responseHeaders[':status']));
       stream.setEncoding('utf8').on('data', (chunk: string) => (responseBody += chunk));
       stream.on('error', reject);
       stream.on('close', () => {
-        if (signal.aborted) {
-          // A connection that does not answer may be half-open, so the retry needs a new one.
-          session.destroy();
-        }
         if (status === undefined) {
           reject(new Error(`The stream closed with code ${stream.rstCode} before a response`));
         } else {
@@ -55,13 +62,13 @@ export class ApnsConnection {
   }
 
   close(): void {
-    this.session?.destroy();
+    this.current?.session.destroy();
   }
 
-  private getSession(): ClientHttp2Session {
-    if (!this.session || this.session.closed || this.session.destroyed) {
-      this.session = openSession(this.baseUrl);
+  private getSession(): SessionHandle {
+    if (!this.current || this.current.session.closed || this.current.session.destroyed) {
+      this.current = openSession(this.baseUrl);
     }
-    return this.session;
+    return this.current;
   }
 }
