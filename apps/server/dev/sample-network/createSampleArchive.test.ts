@@ -1,8 +1,8 @@
 import { formatClockTime } from '@departure-tracker/domain';
 
-import { TEST_REGION } from '../../test/factories/createSchedule';
 import { buildSchedule } from '../../src/timetable/buildSchedule';
 import { parseTimetable } from '../../src/timetable/parseTimetable';
+import { TEST_REGION } from '../../test/factories/createSchedule';
 import { createSampleArchive } from './createSampleArchive';
 
 describe('the sample network on 2026-11-09', () => {

@@ -2,7 +2,7 @@ import type { CalendarDate, Line, Station } from '@departure-tracker/domain';
 
 import type { Trip } from './Timetable';
 
-/** A trip on one service date. One `Schedule` has one object per run. */
+/** A trip on one service date. One `ServiceDay` has one object per run. */
 export interface ScheduledRun {
   /** `${serviceDate}/${trip.id}`; indexes the run's live data. */
   key: string;
@@ -28,6 +28,7 @@ export interface ServiceDay {
   startMs: number;
   /** The last scheduled arrival, or `startMs` when nothing runs. */
   endMs: number;
+  /** Ordered by start time. */
   runs: readonly ScheduledRun[];
   findRun: (tripId: string) => ScheduledRun | undefined;
   listRunsByTripNumber: (tripNumber: string) => readonly ScheduledRun[];

@@ -18,7 +18,7 @@ function getPatternKey(stopTimes: readonly GtfsStopTime[], mode: Mode): string {
       stopTime.stop.index,
       stopTime.stopSequence,
       stopTime.arrivalSeconds - startSeconds,
-      stopTime.departureSeconds - startSeconds,
+      stopTime.departureSeconds - stopTime.arrivalSeconds,
       Number(stopTime.canBoard),
       Number(stopTime.canAlight),
     );

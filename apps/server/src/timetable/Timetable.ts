@@ -1,7 +1,7 @@
-import type { CalendarDate, Line, Station } from '@departure-tracker/domain';
+import type { Line, Station } from '@departure-tracker/domain';
 
 import type { RegionConfig } from '../region/RegionConfig';
-import type { ServiceCalendar } from './ServiceCalendar';
+import type { ServiceCalendar, ServiceDateRange } from './ServiceCalendar';
 
 /** One row of stop_times.txt. Offsets count from `Trip.startSeconds`. */
 export interface PatternStop {
@@ -56,12 +56,10 @@ export interface Service {
 }
 
 /** One parsed GTFS archive. Immutable. */
-export interface Timetable {
+export interface Timetable extends ServiceDateRange {
   /** A hash of the archive. */
   version: string;
   timeZone: string;
-  firstServiceDate: CalendarDate;
-  lastServiceDate: CalendarDate;
   hubStationId: string;
   stations: readonly Station[];
   stationsByStopId: ReadonlyMap<string, Station>;

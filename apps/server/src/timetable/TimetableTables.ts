@@ -1,12 +1,9 @@
-import type { CalendarDate } from '@departure-tracker/domain';
-
 import type { CacheValidators } from '../feeds/FeedSource';
+import type { ServiceDateRange } from './ServiceCalendar';
 
 /** What is stored about a downloaded archive. */
-export interface TimetableRecord {
+export interface TimetableRecord extends ServiceDateRange {
   version: string;
-  firstServiceDate: CalendarDate;
-  lastServiceDate: CalendarDate;
   /** Orders the timetables of one source. */
   downloadedAt: Date;
   validators: CacheValidators;

@@ -9,6 +9,8 @@ import type { Timetable } from './Timetable';
 
 /** Exceeds the 90 days that one search for a favourite can scan. */
 const MAX_CACHED_DAY_COUNT = 128;
+/** Applies to networks over 10 times the size of GO. A run takes about 300 bytes. */
+const MAX_CACHED_RUN_COUNT = 2_000_000;
 /** About 40 MB. All departures and arrivals of one GO weekday are 60,000 calls. */
 const MAX_CACHED_CALL_COUNT = 500_000;
 /** Time zones are at most this far from UTC. */
@@ -44,7 +46,11 @@ export function buildSchedule(timetables: readonly Timetable[]): Schedule {
   );
   const linesByRouteId = new Map(timetables.flatMap((timetable) => [...timetable.linesByRouteId]));
 
-  const serviceDayCache = new LRUCache<number, ServiceDay>({ max: MAX_CACHED_DAY_COUNT });
+  const serviceDayCache = new LRUCache<number, ServiceDay>({
+    max: MAX_CACHED_DAY_COUNT,
+    maxSize: MAX_CACHED_RUN_COUNT,
+    sizeCalculation: (serviceDay) => serviceDay.runs.length + 1,
+  });
   const callListCache: CallListCache = new LRUCache({
     maxSize: MAX_CACHED_CALL_COUNT,
     sizeCalculation: (calls) => calls.length + 1,

@@ -9,7 +9,7 @@ import { getOrInsert } from './getOrInsert';
 import { groupBy } from './groupBy';
 import type { ScheduledCall, ScheduledRun, ServiceDay } from './Schedule';
 import { isServiceActive } from './ServiceCalendar';
-import type { Timetable, Trip } from './Timetable';
+import type { Service, Timetable, Trip } from './Timetable';
 
 /** Shared by the days of a schedule, so that one limit applies to them all. */
 export type CallListCache = LRUCache<string, readonly ScheduledCall[]>;
@@ -29,6 +29,10 @@ function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
+function listTrips({ templatesByTripId }: Service): Trip[] {
+  return Array.from(templatesByTripId, ([id, template]) => ({ id, ...template }));
+}
+
 /** Lists the runs of `serviceDate` by start time, each linked to the one before it in its block. */
 function listRuns(
   timetable: Timetable,
@@ -38,9 +42,7 @@ function listRuns(
   const lastRunsByBlockId = new Map<string, ScheduledRun>();
   return timetable.services
     .filter((service) => isServiceActive(service.calendar, serviceDate))
-    .flatMap((service) =>
-      Array.from(service.templatesByTripId, ([id, template]): Trip => ({ id, ...template })),
-    )
+    .flatMap(listTrips)
     .sort((a, b) => a.startSeconds - b.startSeconds || compareText(a.id, b.id))
     .map((trip) => {
       const run: ScheduledRun = {

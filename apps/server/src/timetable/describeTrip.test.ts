@@ -19,8 +19,8 @@ describe('tripNumber', () => {
 });
 
 describe('headsign', () => {
-  it('loses the line prefix', () => {
-    const labels = describeBusTrip({ headsign: '41 - Square One' });
+  it.each(['41 - Square One', '41 – Square One'])('loses the line prefix of "%s"', (headsign) => {
+    const labels = describeBusTrip({ headsign });
 
     expect(labels).toMatchObject({ headsign: 'Square One', branch: null });
   });

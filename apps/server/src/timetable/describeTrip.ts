@@ -4,7 +4,7 @@ import type { Trip } from './Timetable';
 /** GO's `trip_id` is the service date, the line code and the trip number: `20260717-LW-1026`. */
 const DATED_TRIP_ID = /^\d{8}-[^-]+-(?<tripNumber>[^-]+)$/;
 /** What follows the line id in `LW - Aldershot GO` or `41A - Square One`. */
-const HEADSIGN_AFTER_LINE_ID = /^(?<branchLetter>[A-Z]?) - (?<destination>.+)$/;
+const HEADSIGN_AFTER_LINE_ID = /^(?<branchLetter>[A-Z]?) [-–] (?<destination>.+)$/;
 
 /** Derives the labels that riders see. `lastStopName` replaces a blank `trip_headsign`. */
 export function describeTrip(

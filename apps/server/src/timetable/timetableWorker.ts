@@ -7,7 +7,7 @@ import { serializeTimetable } from './timetableSerialization';
 export interface TimetableWorkerData {
   archive: ArrayBuffer;
   region: RegionConfig;
-  /** Receives the serialized timetable. */
+  /** Carries only the result, whereas Node's watch mode also posts to `parentPort`. */
   resultPort: MessagePort;
 }
 

@@ -126,11 +126,13 @@ export function createGtfsFiles({
       start_date: formatDate(service.startDate ?? startDate),
       end_date: formatDate(service.endDate ?? endDate),
     })),
-    'calendar_dates.txt': calendarDates.map(({ serviceId, date, isAdded }) => ({
-      service_id: serviceId,
-      date: formatDate(date),
-      exception_type: isAdded ? 1 : 2,
-    })),
+    ...(calendarDates.length > 0 && {
+      'calendar_dates.txt': calendarDates.map(({ serviceId, date, isAdded }) => ({
+        service_id: serviceId,
+        date: formatDate(date),
+        exception_type: isAdded ? 1 : 2,
+      })),
+    }),
     'trips.txt': allTrips.map((trip) => ({
       route_id: trip.lineId,
       service_id: trip.serviceId ?? 'daily',

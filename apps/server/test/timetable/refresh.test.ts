@@ -1,25 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@departure-tracker/domain';
 
-import { createDatabase } from '../../src/database/createDatabase';
-import { createTimetableTask } from '../../src/timetable/createTimetableTask';
-import { parseTimetable } from '../../src/timetable/parseTimetable';
-import { TransitStore } from '../../src/transit/TransitStore';
 import { createGtfsArchive } from '../factories/createGtfsArchive';
 import { TEST_REGION } from '../factories/createSchedule';
-import { FakeFeedSource } from '../fakes/FakeFeedSource';
 import { createTestDatabase } from '../support/createTestDatabase';
-import { createTestLogger } from '../support/createTestLogger';
-import { FakeClock } from '../support/FakeClock';
-import { startTcpProxy } from '../support/startTcpProxy';
-
-const TODAY = '2026-11-09';
+import { createDeployment, TODAY } from './createDeployment';
 
 let testDatabase;
-let databaseProxy;
-let database;
-let clock;
-let operator;
-let tasks;
+let deployment;
 
 function createArchive(tripId, period = {}) {
   return createGtfsArchive({
@@ -28,62 +15,20 @@ function createArchive(tripId, period = {}) {
   });
 }
 
-/** Starts the timetable task of one server process, and waits for its first run. */
-async function startProcess(overrides = {}) {
-  const store = new TransitStore(clock);
-  const { logger, logLines } = createTestLogger();
-  const task = createTimetableTask({
-    database,
-    feedSource: operator,
-    timetableSource: 'go.zip',
-    store,
-    region: TEST_REGION,
-    parseTimetable,
-    clock,
-    logger,
-    ...overrides,
-  });
-  tasks.push(task);
-  await task.runNow();
-  return {
-    store,
-    findTripId: (date = TODAY) => store.findState()?.schedule.findServiceDay(date)?.runs[0].trip.id,
-    listErrors: () =>
-      logLines.filter(({ err }) => err).map(({ msg, err }) => `${msg}: ${err.message}`),
-    runAfter: (durationMs) => {
-      clock.advanceBy(durationMs);
-      return task.runNow();
-    },
-  };
-}
-
-function listStoredTimetables() {
-  return database.selectFrom('timetables').select('firstServiceDate').execute();
-}
-
 beforeAll(async () => {
   testDatabase = await createTestDatabase();
-  databaseProxy = await startTcpProxy(testDatabase.databaseUrl);
 });
 
-beforeEach(() => {
-  database = createDatabase(databaseProxy.url);
-  clock = new FakeClock(`${TODAY}T08:00:00-05:00`);
-  operator = new FakeFeedSource(createArchive('old'), clock);
-  tasks = [];
+beforeEach(async () => {
+  deployment = await createDeployment(testDatabase.databaseUrl, createArchive('old'));
 });
 
 afterEach(async () => {
-  await Promise.all(tasks.map((task) => task.stop()));
-  await database.destroy();
-  databaseProxy.restore();
+  await deployment.stop();
   await testDatabase.database.deleteFrom('timetables').execute();
 });
 
-afterAll(async () => {
-  await databaseProxy.close();
-  await testDatabase.dropDatabase();
-});
+afterAll(() => testDatabase.dropDatabase());
 
 describe('a new timetable', () => {
   it.each([
@@ -92,8 +37,8 @@ describe('a new timetable', () => {
   ])(
     '%i minutes after the last download, the %s one is served',
     async (minutes, expectedTripId) => {
-      const server = await startProcess();
-      operator.setArchive(createArchive('new'));
+      const server = await deployment.startProcess();
+      deployment.feedSource.setArchive(createArchive('new'));
 
       await server.runAfter(minutes * MINUTE_MS);
 
@@ -102,9 +47,9 @@ describe('a new timetable', () => {
   );
 
   it('reaches another process within a minute, through the database', async () => {
-    const server = await startProcess();
-    operator.setArchive(createArchive('new'));
-    await startProcess();
+    const server = await deployment.startProcess();
+    deployment.feedSource.setArchive(createArchive('new'));
+    await deployment.startProcess();
 
     await server.runAfter(MINUTE_MS);
 
@@ -112,30 +57,30 @@ describe('a new timetable', () => {
   });
 
   it("leaves yesterday's runs to the previous timetable, also after a restart", async () => {
-    await startProcess();
-    operator.setArchive(createArchive('new', { startDate: TODAY }));
-    await startProcess();
+    await deployment.startProcess();
+    deployment.feedSource.setArchive(createArchive('new', { startDate: TODAY }));
+    await deployment.startProcess();
 
-    const server = await startProcess();
+    const server = await deployment.startProcess();
 
     expect(server.findTripId('2026-11-08')).toBe('old');
   });
 
   it('is the only one stored once it covers yesterday', async () => {
-    const server = await startProcess();
-    operator.setArchive(createArchive('new', { startDate: TODAY }));
+    const server = await deployment.startProcess();
+    deployment.feedSource.setArchive(createArchive('new', { startDate: TODAY }));
 
     await server.runAfter(HOUR_MS);
     await server.runAfter(24 * HOUR_MS);
 
-    expect(await listStoredTimetables()).toEqual([{ firstServiceDate: TODAY }]);
+    expect(await deployment.listStoredTimetables()).toEqual([{ firstServiceDate: TODAY }]);
   });
 
   it('is replaced when the operator publishes the previous one again', async () => {
-    const server = await startProcess();
-    operator.setArchive(createArchive('new', { startDate: TODAY }));
+    const server = await deployment.startProcess();
+    deployment.feedSource.setArchive(createArchive('new', { startDate: TODAY }));
     await server.runAfter(HOUR_MS);
-    operator.setArchive(createArchive('old'));
+    deployment.feedSource.setArchive(createArchive('old'));
 
     await server.runAfter(HOUR_MS);
 
@@ -146,7 +91,7 @@ describe('a new timetable', () => {
 describe('an unchanged timetable', () => {
   it('keeps the schedule when the operator sends no validators', async () => {
     const fetchTimetable = async () => ({ archive: createArchive('old'), validators: {} });
-    const server = await startProcess({ feedSource: { fetchTimetable } });
+    const server = await deployment.startProcess({ feedSource: { fetchTimetable } });
     const { schedule } = server.store.getState();
 
     await server.runAfter(HOUR_MS);
@@ -158,10 +103,10 @@ describe('an unchanged timetable', () => {
     const validators = { etag: '"v1"', lastModified: 'Wed, 04 Nov 2026 12:00:00 GMT' };
     const fetchTimetable = jest
       .fn()
-      .mockResolvedValueOnce({ archive: operator.archive, validators });
-    await startProcess({ feedSource: { fetchTimetable } });
+      .mockResolvedValueOnce({ archive: deployment.feedSource.archive, validators });
+    await deployment.startProcess({ feedSource: { fetchTimetable } });
 
-    await startProcess({ feedSource: { fetchTimetable } });
+    await deployment.startProcess({ feedSource: { fetchTimetable } });
 
     expect(fetchTimetable).toHaveBeenLastCalledWith(validators, expect.any(AbortSignal));
   });
@@ -176,9 +121,9 @@ describe('a refused download', () => {
     ['expired', createArchive('new', { endDate: '2026-11-08' }), 'The timetable expired'],
   ])('that is %s', (_, archive, expectedReason) => {
     it('does not replace the schedule', async () => {
-      const server = await startProcess();
+      const server = await deployment.startProcess();
       const { schedule } = server.store.getState();
-      operator.setArchive(archive);
+      deployment.feedSource.setArchive(archive);
 
       await server.runAfter(HOUR_MS);
 
@@ -186,8 +131,8 @@ describe('a refused download', () => {
     });
 
     it('is logged once within the hour', async () => {
-      const server = await startProcess();
-      operator.setArchive(archive);
+      const server = await deployment.startProcess();
+      deployment.feedSource.setArchive(archive);
 
       await server.runAfter(HOUR_MS);
       await server.runAfter(59 * MINUTE_MS);
@@ -202,9 +147,9 @@ describe('a refused download', () => {
     [4, undefined],
     [5, 'new'],
   ])('leaves a new server, %i minutes later, with the trip %s', async (minutes, expectedTripId) => {
-    operator.setArchive(corruptArchive);
-    const server = await startProcess();
-    operator.setArchive(createArchive('new'));
+    deployment.feedSource.setArchive(corruptArchive);
+    const server = await deployment.startProcess();
+    deployment.feedSource.setArchive(createArchive('new'));
 
     await server.runAfter(minutes * MINUTE_MS);
 
@@ -214,65 +159,80 @@ describe('a refused download', () => {
 
 describe('an outage', () => {
   it('of the operator leaves a restarted process with the stored timetable', async () => {
-    await startProcess();
-    operator.setFailure('timetable');
+    await deployment.startProcess();
+    deployment.feedSource.setFailure('timetable');
 
-    const server = await startProcess();
+    const server = await deployment.startProcess();
 
     expect(server.findTripId()).toBe('old');
   });
 
   it('of the operator is followed by a download on the next run', async () => {
-    operator.setFailure('timetable');
-    const server = await startProcess();
-    operator.setFailure('timetable', null);
+    deployment.feedSource.setFailure('timetable');
+    const server = await deployment.startProcess();
+    deployment.feedSource.setFailure('timetable', null);
 
     await server.runAfter(0);
 
     expect(server.findTripId()).toBe('old');
   });
 
-  it('of PostgreSQL does not keep a download from being served', async () => {
-    databaseProxy.disconnect();
+  it('of the operator is retried three times within the hour', async () => {
+    await deployment.startProcess();
+    deployment.feedSource.setFailure('timetable');
+    const server = await deployment.startProcess();
 
-    const server = await startProcess();
+    for (let minute = 1; minute <= 10; minute += 1) {
+      await server.runAfter(MINUTE_MS);
+    }
+
+    expect(server.listErrors()).toHaveLength(1 + 3);
+  });
+
+  it('of PostgreSQL does not keep a download from being served', async () => {
+    deployment.databaseProxy.disconnect();
+
+    const server = await deployment.startProcess();
 
     expect(server.findTripId()).toBe('old');
   });
 
   it('of PostgreSQL only postpones storing the download', async () => {
-    databaseProxy.disconnect();
-    const server = await startProcess();
-    databaseProxy.restore();
+    deployment.databaseProxy.disconnect();
+    const server = await deployment.startProcess();
+    deployment.databaseProxy.restore();
 
     await server.runAfter(MINUTE_MS);
 
-    expect(await listStoredTimetables()).toHaveLength(1);
+    expect(await deployment.listStoredTimetables()).toHaveLength(1);
   });
 });
 
 describe('a change of configuration', () => {
   it('ignores the timetables of another source', async () => {
-    await startProcess({ timetableSource: 'go.zip' });
-    operator.setArchive(createArchive('new', { startDate: TODAY }));
+    await deployment.startProcess({ timetableSource: 'go.zip' });
+    deployment.feedSource.setArchive(createArchive('new', { startDate: TODAY }));
 
-    const server = await startProcess({ timetableSource: 'other.zip' });
+    const server = await deployment.startProcess({ timetableSource: 'other.zip' });
 
     expect(server.findTripId('2026-11-08')).toBeUndefined();
   });
 
   it('applies a changed region to the stored timetable', async () => {
-    await startProcess();
+    await deployment.startProcess();
 
-    const server = await startProcess({ region: { ...TEST_REGION, hubStopId: 'OA' } });
+    const server = await deployment.startProcess({ region: { ...TEST_REGION, hubStopId: 'OA' } });
 
     expect(server.store.getState().schedule.hubStationId).toBe('OA');
   });
 
   it('tries only once a stored timetable that does not fit the region', async () => {
-    await startProcess();
+    await deployment.startProcess();
     const feedSource = { fetchTimetable: async () => undefined };
-    const server = await startProcess({ feedSource, region: { ...TEST_REGION, hubStopId: 'XX' } });
+    const server = await deployment.startProcess({
+      feedSource,
+      region: { ...TEST_REGION, hubStopId: 'XX' },
+    });
 
     await server.runAfter(MINUTE_MS);
 
@@ -280,11 +240,11 @@ describe('a change of configuration', () => {
   });
 
   it('ignores a timetable downloaded before the clock was set back a month', async () => {
-    await startProcess();
-    clock.setTime('2026-10-09T08:00:00-04:00');
-    operator.setArchive(createArchive('new', { endDate: '2026-10-31' }));
+    await deployment.startProcess();
+    deployment.clock.setTime('2026-10-09T08:00:00-04:00');
+    deployment.feedSource.setArchive(createArchive('new', { endDate: '2026-10-31' }));
 
-    const server = await startProcess();
+    const server = await deployment.startProcess();
 
     expect(server.store.getState().schedule.lastServiceDate).toBe('2026-10-31');
   });

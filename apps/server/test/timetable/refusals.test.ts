@@ -119,6 +119,7 @@ describe('an unsupported feature', () => {
 
 describe('a malformed file', () => {
   it.each([
+    ['no content', '', 'is empty'],
     ['semicolons', 'route_id;route_type\nLW;2', 'has no column route_id in its comma-separated'],
     ['CR line ends', 'route_id,route_type,x\rLW,2,', 'must end its lines with LF or CRLF'],
     ['a repeated column', 'route_id,route_type,route_id', 'has the column "route_id" twice'],

@@ -80,6 +80,9 @@ export class GtfsArchive {
       }
       onRow(new GtfsRow(fileName, lineNumber, header.indexesByColumn, fields));
     });
+    if (!header) {
+      throw new GtfsError(`${fileName} is empty`);
+    }
   }
 
   private findEntry(fileName: GtfsFileName): ZipEntry | undefined {

@@ -44,6 +44,7 @@ async function* readText(zipFile: ZipFile, entry: Entry): AsyncIterable<string> 
   try {
     const decoder = new TextDecoder('utf-8', { fatal: true });
     let byteCount = 0;
+    // yauzl does not verify checksums.
     let checksum = 0;
     for await (const chunk of await openEntry(zipFile, entry)) {
       byteCount += chunk.length;

@@ -1,6 +1,7 @@
 import { calendarDateSchema } from '@departure-tracker/domain';
 import { z } from 'zod';
 
+import { getOrInsert } from '../getOrInsert';
 import type { ServiceCalendar } from '../ServiceCalendar';
 import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsRow } from './GtfsRow';
@@ -64,9 +65,10 @@ export async function readCalendars(archive: GtfsArchive): Promise<Map<string, S
   if (archive.hasFile('calendar_dates.txt')) {
     await archive.readRows('calendar_dates.txt', EXCEPTION_COLUMNS, (row) => {
       const serviceId = row.getText('service_id');
-      const calendar = calendarsByServiceId.get(serviceId) ?? { exceptions: new Map() };
+      const calendar = getOrInsert(calendarsByServiceId, serviceId, () => ({
+        exceptions: new Map(),
+      }));
       addException(calendar, row);
-      calendarsByServiceId.set(serviceId, calendar);
     });
   }
   return calendarsByServiceId;

@@ -5,6 +5,7 @@ import type { RegionConfig } from '../../region/RegionConfig';
 import { findMode } from '../findMode';
 import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsRow } from './GtfsRow';
+import { nameSchema } from './nameSchema';
 
 /** The default that GTFS defines for `route_color`. */
 const DEFAULT_COLOUR = 'FFFFFF';
@@ -27,7 +28,7 @@ function parseLine(row: GtfsRow, corridors: RegionConfig['corridors']): Line {
   const id = row.findValue('route_short_name', idSchema) ?? row.getText('route_id');
   return {
     id,
-    name: row.findText('route_long_name') ?? id,
+    name: row.findValue('route_long_name', nameSchema) ?? id,
     corridor: corridors.find((corridor) => corridor.lineIds.includes(id))?.name ?? id,
     mode: parseMode(row),
     colour: `#${row.findValue('route_color', colourSchema) ?? DEFAULT_COLOUR}`,

@@ -15,7 +15,7 @@ const MAX_STOP_SEQUENCE = 2 ** 31 - 1;
 const MAX_EMPTY_TRIP_PERCENT = 10;
 const ZERO_CODE = '0'.charCodeAt(0);
 
-// This file has millions of rows, so its fields are checked without zod.
+// stop_times.txt has millions of rows, so its fields are parsed without zod or substrings.
 
 function parseTwoDigits(text: string, index: number): number {
   return (text.charCodeAt(index) - ZERO_CODE) * 10 + text.charCodeAt(index + 1) - ZERO_CODE;

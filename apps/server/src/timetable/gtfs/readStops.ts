@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsRow } from './GtfsRow';
+import { nameSchema } from './nameSchema';
 
 /** A boarding point or a parent station. */
 export interface GtfsStop extends Coordinates {
@@ -44,7 +45,7 @@ export async function readStops(archive: GtfsArchive): Promise<Map<string, GtfsS
     const stop: GtfsStop = {
       index: stopsById.size,
       id,
-      name: row.getText('stop_name'),
+      name: row.getValue('stop_name', nameSchema),
       code: row.findText('stop_code') ?? id,
       lat: row.getValue('stop_lat', latitudeSchema),
       lon: row.getValue('stop_lon', longitudeSchema),

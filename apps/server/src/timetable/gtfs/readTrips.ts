@@ -1,7 +1,9 @@
 import { idSchema, type Line } from '@departure-tracker/domain';
 
+import { getOrInsert } from '../getOrInsert';
 import type { ServiceCalendar } from '../ServiceCalendar';
 import type { GtfsArchive } from './GtfsArchive';
+import { nameSchema } from './nameSchema';
 
 export interface GtfsTrip {
   /** Counts the rows of trips.txt from 0. */
@@ -28,6 +30,8 @@ export async function readTrips(
   }
 
   const tripsById = new Map<string, GtfsTrip>();
+  // Thousands of trips share each headsign, which is parsed and stored once.
+  const headsignsByText = new Map<string | undefined, string | undefined>();
   await archive.readRows('trips.txt', ['route_id', 'service_id', 'trip_id'], (row) => {
     const id = row.getUniqueId('trip_id', tripsById);
     tripsById.set(id, {
@@ -40,7 +44,9 @@ export async function readTrips(
         'calendar.txt or calendar_dates.txt',
       ),
       shortName: row.findValue('trip_short_name', idSchema),
-      headsign: row.findText('trip_headsign'),
+      headsign: getOrInsert(headsignsByText, row.findText('trip_headsign'), () =>
+        row.findValue('trip_headsign', nameSchema),
+      ),
       blockId: row.findText('block_id'),
     });
   });

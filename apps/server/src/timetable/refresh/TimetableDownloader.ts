@@ -12,6 +12,9 @@ const DOWNLOAD_INTERVAL_MS = HOUR_MS;
 /** Applies after a refused download, while there is no timetable to serve. */
 const URGENT_DOWNLOAD_INTERVAL_MS = 5 * MINUTE_MS;
 
+/** Ends the retries while there is a timetable to serve, since each can transfer the whole zip. */
+const MAX_ATTEMPT_COUNT = 4;
+
 interface DownloaderDependencies {
   feedSource: Pick<FeedSource, 'fetchTimetable'>;
   loadedTimetables: LoadedTimetables;
@@ -23,7 +26,8 @@ interface DownloaderDependencies {
 
 /** Asks the operator for a new timetable, and loads it unless it is refused. */
 export class TimetableDownloader {
-  private lastResponseAtMs = -Infinity;
+  private lastCheckAtMs = -Infinity;
+  private failureCount = 0;
 
   constructor(private readonly dependencies: DownloaderDependencies) {}
 
@@ -31,19 +35,17 @@ export class TimetableDownloader {
     const { loadedTimetables, clock } = this.dependencies;
     const hasTimetable = loadedTimetables.findNewest() !== undefined;
     const intervalMs = hasTimetable ? DOWNLOAD_INTERVAL_MS : URGENT_DOWNLOAD_INTERVAL_MS;
-    return clock.getNowMs() - this.lastResponseAtMs >= intervalMs;
+    return clock.getNowMs() - this.lastCheckAtMs >= intervalMs;
   }
 
   /**
-   * Rejects when the request fails, which leaves the download due. A refused archive is only
-   * logged, because an immediate retry would fetch the same bytes.
+   * Rejects when the request fails, so that the task retries with backoff. A refused archive is
+   * only logged, because an immediate retry would fetch the same bytes.
    */
   async loadLatestTimetable(signal: AbortSignal): Promise<void> {
-    const { feedSource, loadedTimetables, clock, logger } = this.dependencies;
+    const { clock, logger } = this.dependencies;
     const requestedAtMs = clock.getNowMs();
-    const validators = loadedTimetables.findNewest()?.validators ?? {};
-    const download = await feedSource.fetchTimetable(validators, signal);
-    this.lastResponseAtMs = clock.getNowMs();
+    const download = await this.fetchChangedArchive(signal);
     if (!download) {
       return;
     }
@@ -53,6 +55,27 @@ export class TimetableDownloader {
       signal.throwIfAborted();
       logger.error({ err: error }, 'Downloaded timetable refused');
     }
+  }
+
+  private async fetchChangedArchive(signal: AbortSignal): Promise<TimetableDownload | undefined> {
+    const { feedSource, loadedTimetables } = this.dependencies;
+    const current = loadedTimetables.findNewest();
+    try {
+      const download = await feedSource.fetchTimetable(current?.validators ?? {}, signal);
+      this.finishCheck();
+      return download;
+    } catch (error) {
+      this.failureCount += 1;
+      if (current && this.failureCount >= MAX_ATTEMPT_COUNT) {
+        this.finishCheck();
+      }
+      throw error;
+    }
+  }
+
+  private finishCheck(): void {
+    this.lastCheckAtMs = this.dependencies.clock.getNowMs();
+    this.failureCount = 0;
   }
 
   private async loadDownload(

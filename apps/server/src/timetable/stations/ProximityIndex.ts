@@ -20,8 +20,9 @@ export class ProximityIndex<Point extends Coordinates> {
     const originBand = this.getBand(origin);
     return [originBand - 1, originBand, originBand + 1]
       .flatMap((band) => this.pointsByBand.get(band) ?? [])
-      .filter((point) => getDistance(origin, point) <= this.radiusMetres)
-      .sort((a, b) => getDistance(origin, a) - getDistance(origin, b))[0];
+      .map((point) => ({ point, distanceMetres: getDistance(origin, point) }))
+      .filter(({ distanceMetres }) => distanceMetres <= this.radiusMetres)
+      .sort((a, b) => a.distanceMetres - b.distanceMetres)[0]?.point;
   }
 
   private getBand({ lat }: Coordinates): number {
