@@ -6,7 +6,7 @@ import { SafeAreaProvider, SafeAreaView, useSafeAreaFrame } from 'react-native-s
 import { useTheme } from '../../theme/useTheme';
 
 function KeyboardAvoidingContent({ children }: PropsWithChildren): ReactElement {
-  // The keyboard's position counts from the top of the window, and a screen starts below its top bar.
+  // The keyboard's position is relative to the window, and a screen starts below its top bar.
   const { y: screenTop } = useSafeAreaFrame();
 
   return (
@@ -22,7 +22,7 @@ function KeyboardAvoidingContent({ children }: PropsWithChildren): ReactElement 
   );
 }
 
-/** The safe area is the part of this screen that no bar covers, a floating iOS tab bar included. */
+/** The safe area excludes every bar that covers the screen, such as a floating iOS tab bar. */
 export function ScreenRoot({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useTheme } from '../../theme/useTheme';
 
-/** Drawn from the app's own position: Mapbox's location puck would start a second location client. */
+/** Not Mapbox's location puck, which would start a second location client. */
 export function UserPositionLayer({ position }: { position: Coordinates }): ReactElement {
   const { colors } = useTheme();
 

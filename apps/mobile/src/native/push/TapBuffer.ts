@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../../platform/Device';
 
 type TapListener = (data: unknown) => void;
 
-/** Holds the latest tap until there is a listener: one that launches the app precedes its screens. */
+/** Holds the latest tap until there is a listener: a tap can arrive before the app has started. */
 export class TapBuffer {
   private listener: TapListener | undefined;
   private pendingTap: { data: unknown } | undefined;

@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import { themes } from '../../theme/themes';
 
-/** The server uses the kind of a push as its channel id. Riders see the names in system settings. */
+/** The server uses the kind of a push as its channel id. Riders see the names in settings. */
 const CHANNELS: Record<NotificationKind, Omit<AndroidChannel, 'id'>> = {
   disruption: { name: 'Delays and cancellations', importance: AndroidImportance.HIGH },
   departureReminder: { name: 'Time to leave', importance: AndroidImportance.HIGH },
