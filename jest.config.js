@@ -1,3 +1,21 @@
+// These packages ship ES modules, which Jest cannot require until they are transformed.
+const SERVER_ES_MODULES = ['cookie', 'temporal-[^/]+'];
+const APP_ES_MODULES = [
+  '@notifee',
+  '@react-native[^/]*',
+  '@rnmapbox',
+  '@sentry',
+  'immer',
+  'lucide-react-native',
+  'react-native[^/]*',
+  'react-redux',
+  'uuid',
+];
+
+function createIgnorePatterns(transformedPackages) {
+  return [`node_modules/(?!(${transformedPackages.join('|')})/)`];
+}
+
 // Transpiles only: `npm run typecheck` checks the source, and tests carry no types.
 const tsconfig = {
   isolatedModules: true,
@@ -8,22 +26,15 @@ const tsconfig = {
 };
 
 const nodeProject = {
-  testEnvironment: 'node',
   transform: { '\\.[jt]s$': ['ts-jest', { tsconfig }] },
-  // These packages ship ES modules only, which Jest cannot require.
-  transformIgnorePatterns: ['node_modules/(?!(cookie|temporal-[^/]+)/)'],
+  transformIgnorePatterns: createIgnorePatterns(SERVER_ES_MODULES),
 };
 
 const reactNativeProject = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  transform: {
-    '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: './apps/mobile/babel.config.js' }],
-    '\\.mjs$': ['babel-jest', { configFile: './apps/mobile/babel.config.js' }],
-  },
-  transformIgnorePatterns: [
-    'node_modules/(?!(@notifee|@rnmapbox|@sentry/react-native|@react-native[^/]*|react-native[^/]*|immer|react-redux|lucide-react-native)/)',
-  ],
+  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: './apps/mobile/babel.config.js' }] },
+  transformIgnorePatterns: createIgnorePatterns([...APP_ES_MODULES, ...SERVER_ES_MODULES]),
 };
 
 module.exports = {
@@ -50,11 +61,10 @@ module.exports = {
       ...reactNativeProject,
       displayName: 'screens',
       testMatch: ['<rootDir>/test/{acceptance,screens}/**/*.test.{ts,tsx}'],
+      // The server runs in the same process, and its packages need the `node` export condition.
+      testEnvironment: 'node',
+      testEnvironmentOptions: { customExportConditions: ['node', 'react-native'] },
     },
-    {
-      ...nodeProject,
-      displayName: 'preview',
-      testMatch: ['<rootDir>/test/preview/**/*.test.ts'],
-    },
+    { ...nodeProject, displayName: 'preview', testMatch: ['<rootDir>/test/preview/**/*.test.ts'] },
   ],
 };
