@@ -10,6 +10,9 @@
         margin: 0;
         background: #8a909b;
       }
+      input {
+        outline: none;
+      }
       #root {
         display: flex;
         height: 100vh;

@@ -1,5 +1,5 @@
 import type { VehicleMapProps } from '@departure-tracker/mobile/src/platform/DeviceComponents';
-import { getReadableTextColour } from '@departure-tracker/mobile/src/theme/contrast';
+import { getBadgeColours } from '@departure-tracker/mobile/src/theme/contrast';
 import { useTheme } from '@departure-tracker/mobile/src/theme/useTheme';
 import type { ReactNode } from 'react';
 
@@ -60,7 +60,7 @@ export function PlottedMap({
               stroke={isSelected ? colors.accent : 'white'}
               strokeWidth={isSelected ? 4 : 2}
             />
-            <text y={3.5} fontWeight="bold" fill={getReadableTextColour(colour)}>
+            <text y={3.5} fontWeight="bold" fill={getBadgeColours(colour).foreground}>
               {label}
             </text>
           </g>

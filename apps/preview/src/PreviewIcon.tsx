@@ -1,27 +1,24 @@
 import type { IconProps } from '@departure-tracker/mobile/src/platform/DeviceComponents';
-import { History, icons, type LucideIcon } from 'lucide-react';
+import * as lucide from 'lucide-react';
 import type { ReactNode } from 'react';
 
-const iconsByComponentName: Record<string, LucideIcon> = { ...icons, History };
+function convertToPascalCase(name: string): string {
+  return name.replace(/(?:^|-)(\w)/g, (_match, letter: string) => letter.toUpperCase());
+}
 
 export function PreviewIcon({
   name,
   size,
   colour,
 }: Omit<IconProps, 'name'> & { name: string }): ReactNode {
-  const isFilled = name.endsWith('-filled');
-  const componentName = name
-    .replace('-filled', '')
-    .replace(/(?:^|-)(\w)/g, (_match, letter: string) => letter.toUpperCase());
-  const Icon = iconsByComponentName[componentName];
+  const exportName = convertToPascalCase(name.replace('-filled', '')) as keyof typeof lucide;
+  const Icon = lucide[exportName] as lucide.LucideIcon;
   return (
-    Icon && (
-      <Icon
-        size={size}
-        color={colour}
-        fill={isFilled ? colour : 'none'}
-        style={{ flexShrink: 0 }}
-      />
-    )
+    <Icon
+      size={size}
+      color={colour}
+      fill={name.endsWith('-filled') ? colour : 'none'}
+      style={{ flexShrink: 0 }}
+    />
   );
 }

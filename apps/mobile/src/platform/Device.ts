@@ -54,7 +54,7 @@ export interface LocationProvider {
   getCurrentPosition: () => Promise<Coordinates>;
 }
 
-export interface PushRegistration {
+interface PushRegistration {
   pushToken: string;
   pushPlatform: PushPlatform;
 }
@@ -72,7 +72,7 @@ export interface Monitoring {
   captureError: (error: unknown) => void;
 }
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;

@@ -30,7 +30,7 @@ export interface DatePickerProps extends PickerProps<CalendarDate> {
 /** The value is HH:mm. */
 export type TimePickerProps = PickerProps<string>;
 
-export interface VehicleFeatureProperties {
+interface VehicleFeatureProperties {
   runKey: string;
   mode: Mode;
   /** The text of the line's badge. */

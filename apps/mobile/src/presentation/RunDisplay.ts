@@ -1,5 +1,6 @@
 import {
   type BoardRow,
+  formatClockTime,
   getAlightingStop,
   getBoardingStop,
   getCurrentLeg,
@@ -84,6 +85,11 @@ export function formatJourneyRoute(journey: Journey, network: Network): string {
   );
 }
 
+/** After a missed connection, the rider arrives on the next onward run. */
+export function formatArrivalTime(journey: Journey, network: Network): string {
+  return formatClockTime(journey.onwardArriveAt ?? journey.arriveAt, network.region.timeZone);
+}
+
 /** Says what makes the journey's times uncertain; empty when nothing does. */
 export function formatJourneyCaveats(journey: Journey): string {
   return joinDetails(
@@ -110,7 +116,7 @@ export function getBoardRowDisplay(
   context: DisplayContext,
 ): RunDisplay {
   const { stopTime, originId, headsign } = boardRow;
-  const origin = originId && context.network.getStationName(originId);
+  const origin = originId && context.network.getStationShortName(originId);
   const { expectedAt } = getTimeDisplay(stopTime, event, context);
   return {
     ...getStopDisplay(boardRow, stopTime, event, context),

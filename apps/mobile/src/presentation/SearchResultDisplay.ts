@@ -1,14 +1,8 @@
-import {
-  formatClockTime,
-  getAlightingStop,
-  getBoardingStop,
-  type Journey,
-  type Mode,
-} from '@departure-tracker/domain';
+import { getBoardingStop, type Journey, type Mode } from '@departure-tracker/domain';
 
 import type { DisplayContext } from './DisplayContext';
 import { joinDetails, joinSpokenText } from './joinText';
-import { formatJourneyCaveats } from './RunDisplay';
+import { formatArrivalTime, formatJourneyCaveats } from './RunDisplay';
 import { getSearchResultStatus, type StatusLabel } from './StatusLabel';
 import { formatOtherDay, getMinutesBetween, getTimeDisplay } from './TimeDisplay';
 
@@ -39,8 +33,11 @@ export function getSearchResultDisplay(
   const [firstLeg] = journey.legs;
   const { mode } = network.getLine(firstLeg.lineId);
   const departure = getTimeDisplay(getBoardingStop(journey), 'departure', context);
-  const arrival = getTimeDisplay(getAlightingStop(journey), 'arrival', context);
-  const durationMin = getMinutesBetween(departure.expectedAt, arrival.expectedAt);
+  const arrivalTime = formatArrivalTime(journey, network);
+  const durationMin = getMinutesBetween(
+    departure.expectedAt,
+    journey.onwardArriveAt ?? journey.arriveAt,
+  );
   const connection = formatConnection(journey, mode);
   const status =
     firstLeg.serviceDate > today ? undefined : getSearchResultStatus(journey, freshness);
@@ -48,13 +45,12 @@ export function getSearchResultDisplay(
     formatOtherDay(journey.departAt, context),
     departure.time !== departure.scheduledTime && `Scheduled for ${departure.scheduledTime}`,
     formatJourneyCaveats(journey),
-    journey.onwardArriveAt &&
-      `Next ${mode} arrives ${formatClockTime(journey.onwardArriveAt, network.region.timeZone)}`,
+    journey.onwardArriveAt && `Arrives on the next ${mode}`,
     getBoardingStop(journey).stopName,
   ];
   return {
     departureTime: departure.time,
-    arrivalTime: arrival.time,
+    arrivalTime,
     durationMin,
     mode,
     connection,
@@ -62,7 +58,7 @@ export function getSearchResultDisplay(
     detail: joinDetails(...details),
     spokenText: joinSpokenText(
       `${departure.time} ${mode}`,
-      `arrives ${arrival.time}`,
+      `arrives ${arrivalTime}`,
       `${durationMin} minutes`,
       connection.toLowerCase(),
       status?.spokenText,

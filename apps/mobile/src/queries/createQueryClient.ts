@@ -20,20 +20,20 @@ declare module '@tanstack/react-query' {
 const PERMANENT_STATUSES = [400, 404];
 
 export function createQueryClient(monitoring: Monitoring): QueryClient {
-  const failureCountsByQuery = new WeakMap<object, number>();
-
   const queryCache = new QueryCache({
-    onSuccess: (_data, query) => failureCountsByQuery.delete(query),
-    onError: (error, query) => {
-      if (hasHttpStatus(error, PERMANENT_STATUSES)) {
-        failureCountsByQuery.delete(query);
-      } else {
-        failureCountsByQuery.set(query, (failureCountsByQuery.get(query) ?? 0) + 1);
-      }
+    onError: (error) => {
       if (error instanceof z.ZodError) {
         monitoring.captureError(error);
       }
     },
+  });
+
+  // A query counts all its errors. Backoff needs only those since its last success.
+  const earlierErrorCounts = new WeakMap<object, number>();
+  queryCache.subscribe(({ type, query }) => {
+    if (type === 'added' || query.state.status === 'success') {
+      earlierErrorCounts.set(query, query.state.errorUpdateCount);
+    }
   });
 
   return new QueryClient({
@@ -44,8 +44,10 @@ export function createQueryClient(monitoring: Monitoring): QueryClient {
         // Backoff is part of polling, so that a screen shows the first failure without waiting.
         retry: false,
         refetchInterval: (query) => {
-          const failureCount = failureCountsByQuery.get(query);
-          return failureCount ? getRetryDelayMs(failureCount) : query.meta?.pollIntervalMs;
+          const failureCount = query.state.errorUpdateCount - (earlierErrorCounts.get(query) ?? 0);
+          const isRetrying =
+            failureCount > 0 && !hasHttpStatus(query.state.error, PERMANENT_STATUSES);
+          return isRetrying ? getRetryDelayMs(failureCount) : query.meta?.pollIntervalMs;
         },
       },
     },

@@ -30,4 +30,3 @@ export const installationResponseSchema = z.object({
 export const notificationsResponseSchema = z.object({
   notifications: z.array(notificationLogSchema),
 });
-export type NotificationsResponse = z.infer<typeof notificationsResponseSchema>;

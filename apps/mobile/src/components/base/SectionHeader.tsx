@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { MIN_TOUCH_SIZE } from '../../theme/sizes';
 import { Button, type ButtonAction } from './Button';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -9,9 +10,16 @@ interface SectionHeaderProps {
   action?: ButtonAction;
 }
 
+/** As tall as its action's touch target, which overlaps the gap above. */
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
-    <Row justifyContent="space-between" flexWrap="wrap" paddingLeft="xs" minHeight={36}>
+    <Row
+      justifyContent="space-between"
+      flexWrap="wrap"
+      paddingLeft="xs"
+      minHeight={MIN_TOUCH_SIZE}
+      style={{ marginTop: -8 }}
+    >
       <Text variant="heading" role="heading" flexShrink={1}>
         {title}
       </Text>

@@ -1,38 +1,59 @@
 import type { Alert } from '@departure-tracker/domain';
 import { type ReactNode, useState } from 'react';
 
+import type { IconName } from '../../platform/IconName';
+import { MIN_TOUCH_SIZE } from '../../theme/sizes';
 import type { ColourName } from '../../theme/themes';
 import { Box } from '../base/Box';
-import { Button } from '../base/Button';
 import { Card } from '../base/Card';
 import { Icon } from '../base/Icon';
 import { ListRow } from '../base/ListRow';
 import { Text } from '../base/Text';
 
-const SEVERITY_COLOURS: Record<Alert['severity'], ColourName> = {
-  severe: 'danger',
-  warning: 'warning',
-  info: 'textMuted',
+const SEVERITY_STYLES: Record<
+  Alert['severity'],
+  { rank: number; icon: IconName; colour: ColourName }
+> = {
+  severe: { rank: 0, icon: 'triangle-alert', colour: 'danger' },
+  warning: { rank: 1, icon: 'triangle-alert', colour: 'warning' },
+  info: { rank: 2, icon: 'info', colour: 'textMuted' },
 };
-const SEVERITY_RANKS: Record<Alert['severity'], number> = { severe: 0, warning: 1, info: 2 };
+
+interface DisclosureRowProps {
+  severity: Alert['severity'];
+  title: string;
+  isExpanded: boolean;
+  onChange: (isExpanded: boolean) => void;
+}
+
+function DisclosureRow({ severity, title, isExpanded, onChange }: DisclosureRowProps): ReactNode {
+  const { icon, colour } = SEVERITY_STYLES[severity];
+  return (
+    <ListRow
+      aria-label={`${severity === 'info' ? 'Notice' : 'Service alert'}: ${title}`}
+      aria-expanded={isExpanded}
+      minHeight={MIN_TOUCH_SIZE}
+      onPress={() => onChange(!isExpanded)}
+    >
+      <Icon name={icon} colour={colour} />
+      <Text variant="label" color={colour} flex={1}>
+        {title}
+      </Text>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+    </ListRow>
+  );
+}
 
 function AlertRow({ alert }: { alert: Alert }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const isNotice = alert.severity === 'info';
-  const colour = SEVERITY_COLOURS[alert.severity];
   return (
     <Box>
-      <ListRow
-        aria-label={`${isNotice ? 'Notice' : 'Service alert'}: ${alert.header}`}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-      >
-        <Icon name={isNotice ? 'info' : 'triangle-alert'} colour={colour} />
-        <Text variant="label" color={isNotice ? 'text' : colour} flex={1}>
-          {alert.header}
-        </Text>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
-      </ListRow>
+      <DisclosureRow
+        severity={alert.severity}
+        title={alert.header}
+        isExpanded={isExpanded}
+        onChange={setIsExpanded}
+      />
       {isExpanded && (
         <Text variant="detail" color="text" paddingHorizontal="l" paddingBottom="l" selectable>
           {alert.body}
@@ -44,37 +65,37 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
 
 interface AlertListProps {
   alerts: Alert[];
-  /** How many disruptions to show before "more". A hub can have dozens of standing notices. */
-  previewCount: number;
+  /** More alerts than this collapse into one row. A hub can have dozens of standing notices. */
+  maxRowCount: number;
 }
 
 /** Lists alerts, most severe first. */
-export function AlertList({ alerts, previewCount }: AlertListProps): ReactNode {
+export function AlertList({ alerts, maxRowCount }: AlertListProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  if (alerts.length === 0) {
+  const sortedAlerts = [...alerts].sort(
+    (first, second) => SEVERITY_STYLES[first.severity].rank - SEVERITY_STYLES[second.severity].rank,
+  );
+  const [firstAlert] = sortedAlerts;
+  if (!firstAlert) {
     return null;
   }
-  const sortedAlerts = [...alerts].sort(
-    (first, second) => SEVERITY_RANKS[first.severity] - SEVERITY_RANKS[second.severity],
-  );
-  const previewAlerts = sortedAlerts
-    .filter(({ severity }) => severity !== 'info')
-    .slice(0, previewCount);
-  const hiddenCount = alerts.length - previewAlerts.length;
-  // A button that hides one alert would take as much room as the alert.
-  const isCollapsible = hiddenCount > 1;
-  const expandLabel = `Show ${hiddenCount} ${previewAlerts.length > 0 ? 'more' : 'notices'}`;
+  const hasSummary = alerts.length > maxRowCount;
+  const summary =
+    isExpanded || firstAlert.severity === 'info'
+      ? `${alerts.length} service updates`
+      : `${firstAlert.header} (+${alerts.length - 1} more)`;
   return (
     <Card>
-      {(isCollapsible && !isExpanded ? previewAlerts : sortedAlerts).map((alert) => (
-        <AlertRow key={alert.id} alert={alert} />
-      ))}
-      {isCollapsible && (
-        <Button
-          label={isExpanded ? 'Show fewer' : expandLabel}
-          onPress={() => setIsExpanded(!isExpanded)}
+      {hasSummary && (
+        <DisclosureRow
+          severity={firstAlert.severity}
+          title={summary}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
         />
       )}
+      {(isExpanded || !hasSummary) &&
+        sortedAlerts.map((alert) => <AlertRow key={alert.id} alert={alert} />)}
     </Card>
   );
 }

@@ -58,13 +58,19 @@ function ChangedPlatform({
   );
 }
 
-export function PlatformBadge({ display }: { display: PlatformDisplay }): ReactNode {
+interface PlatformBadgeProps {
+  display: PlatformDisplay;
+  /** The vehicle will not call, so the badge must not draw the rider to the platform. */
+  isRemoved: boolean;
+}
+
+export function PlatformBadge({ display, isRemoved }: PlatformBadgeProps): ReactNode {
   const { platform, previousPlatform, platformChangedAt } = display;
-  if (platform === null) {
+  if (platform === null || isRemoved) {
     return (
       <Box {...BADGE_LAYOUT} borderWidth={1} borderColor="border">
         <Text variant="badge" color="textMuted">
-          TBA
+          {platform ?? 'TBA'}
         </Text>
       </Box>
     );

@@ -32,11 +32,13 @@ export function RunRow({ runDisplay, hasStatusChip, ...props }: RunRowProps): Re
       isRemoved={isServiceRemoved(status)}
     />
   );
-  const platformBadge = platform && <PlatformBadge display={platform} />;
+  const platformBadge = platform && (
+    <PlatformBadge display={platform} isRemoved={isServiceRemoved(status)} />
+  );
   const description = (
     <Box flexGrow={1} flexShrink={1} gap="xs" paddingVertical="xxs">
       <RunTitle line={line} branch={branch} title={title} />
-      <Row flexWrap="wrap" columnGap="s" rowGap="xxs">
+      <Row flexWrap="wrap" columnGap="m" rowGap="xxs">
         {hasStatusChip ? <StatusChip status={status} /> : <StatusText status={status} />}
         {detail !== '' && (
           <Text variant="detail" color="text" flexShrink={1}>

@@ -53,7 +53,7 @@ export function Board({
               onChange={onChangeKind}
             />
             {filters}
-            <AlertList alerts={board?.alerts ?? []} previewCount={1} />
+            <AlertList alerts={board?.alerts ?? []} maxRowCount={1} />
             <Row justifyContent="space-between" alignItems="flex-end">
               <UpdateCaption query={query} />
               {board && hasPlatforms && (

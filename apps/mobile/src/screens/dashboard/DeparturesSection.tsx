@@ -12,8 +12,18 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { formatCountdown } from '../../presentation/formatCountdown';
 import { getTimeDisplay } from '../../presentation/TimeDisplay';
 
-function canBoard({ status, stopTime }: BoardRow): boolean {
-  return status !== 'cancelled' && !stopTime.skipped && !stopTime.hasDeparted;
+function getDepartureMs({ stopTime }: BoardRow): number {
+  return Date.parse(stopTime.predDep ?? stopTime.schedDep ?? '');
+}
+
+/** Rows are in scheduled order, so a later row can leave before a delayed one. */
+function findNextDeparture(boardRows: BoardRow[]): BoardRow | undefined {
+  return boardRows
+    .filter(
+      ({ status, stopTime }) =>
+        status !== 'cancelled' && !stopTime.skipped && !stopTime.hasDeparted,
+    )
+    .sort((first, second) => getDepartureMs(first) - getDepartureMs(second))[0];
 }
 
 function NextDepartureRow({ boardRow }: { boardRow: BoardRow }): ReactNode {
@@ -40,7 +50,7 @@ export function DeparturesSection({
   const boardRows = board?.nextBoardRow
     ? [board.nextBoardRow]
     : board?.boardRows.slice(0, rowCount);
-  const nextDeparture = boardRows?.find(canBoard);
+  const nextDeparture = boardRows && findNextDeparture(boardRows);
   return (
     <FreshnessProvider query={query}>
       <Section title={title} action={action}>

@@ -1,4 +1,4 @@
-import { formatClockTime, type Journey } from '@departure-tracker/domain';
+import type { Journey } from '@departure-tracker/domain';
 import { memo, type ReactNode } from 'react';
 
 import { Box } from '../../components/base/Box';
@@ -10,7 +10,11 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useOpenJourney } from '../../navigation/useOpenJourney';
 import { formatShift } from '../../presentation/getFavouriteDisplay';
 import { joinDetails } from '../../presentation/joinText';
-import { formatJourneyRoute, getJourneyDisplay } from '../../presentation/RunDisplay';
+import {
+  formatArrivalTime,
+  formatJourneyRoute,
+  getJourneyDisplay,
+} from '../../presentation/RunDisplay';
 import { isServiceRemoved } from '../../presentation/StatusLabel';
 import { MAX_DISPLAY_TEXT_SCALE } from '../../theme/sizes';
 import type { MatchedRun } from './findLeadingRun';
@@ -22,10 +26,7 @@ const BoardingRow = memo(function BoardingRow({ journey }: { journey: Journey })
   const context = useDisplayContext();
   const display = getJourneyDisplay(journey, 'departure', context);
   const { headsign } = journey.legs[0];
-  const arrivalTime = formatClockTime(
-    journey.onwardArriveAt ?? journey.arriveAt,
-    context.network.region.timeZone,
-  );
+  const arrivalTime = formatArrivalTime(journey, context.network);
   const detail = joinDetails(
     display.detail,
     !isServiceRemoved(display.status) && `Arrives ${arrivalTime}`,

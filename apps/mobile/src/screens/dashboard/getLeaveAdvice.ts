@@ -9,6 +9,7 @@ import {
 
 import type { DisplayContext } from '../../presentation/DisplayContext';
 import { formatCountdown } from '../../presentation/formatCountdown';
+import { formatArrivalTime } from '../../presentation/RunDisplay';
 import { getJourneyStatus } from '../../presentation/StatusLabel';
 import { formatOtherDay, getTimeDisplay } from '../../presentation/TimeDisplay';
 import type { MatchedRun } from './findLeadingRun';
@@ -71,7 +72,7 @@ function getDisruptionAdvice(run: MatchedRun, context: AdviceContext): LeaveAdvi
 
 function getUnderWayAdvice({ journey }: MatchedRun, context: AdviceContext): LeaveAdvice {
   return {
-    headline: `Arrives at ${formatTime(journey.onwardArriveAt ?? journey.arriveAt, context)}`,
+    headline: `Arrives at ${formatArrivalTime(journey, context.network)}`,
     detail: journey.onwardArriveAt
       ? 'On the next connection'
       : `The ${formatTripName(journey, context)} is on its way`,

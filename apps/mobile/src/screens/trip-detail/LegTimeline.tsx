@@ -1,17 +1,17 @@
-import type { Leg, TripRun } from '@departure-tracker/domain';
+import type { TripRun } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 
 import { Box } from '../../components/base/Box';
 import { Row } from '../../components/base/Row';
 import { Text } from '../../components/base/Text';
-import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import { LineBadge } from '../../components/transit/LineBadge';
-import { listTimelineStops } from './listTimelineStops';
+import { useNetwork } from '../../network/NetworkContext';
+import type { TimelineStop } from './listTimelineStops';
 import { TimelineRow } from './TimelineRow';
 
 interface LegTimelineProps {
   tripRun: TripRun;
-  leg: Leg;
+  stops: TimelineStop[];
   showsAllStops: boolean;
   /** Undefined for a leg that must end at the hub. */
   onSelectDestination: ((stationId: string) => void) | undefined;
@@ -19,15 +19,12 @@ interface LegTimelineProps {
 
 export function LegTimeline({
   tripRun,
-  leg,
+  stops,
   showsAllStops,
   onSelectDestination,
 }: LegTimelineProps): ReactNode {
-  const context = useDisplayContext();
-  const line = context.network.getLine(tripRun.lineId);
-  const stops = listTimelineStops(tripRun, leg, context).filter(
-    (stop) => showsAllStops || stop.role !== 'outside',
-  );
+  const line = useNetwork().getLine(tripRun.lineId);
+  const visibleStops = stops.filter((stop) => showsAllStops || !stop.isCollapsible);
   return (
     <Box>
       <Row accessible gap="s" padding="l" paddingBottom="xs">
@@ -36,13 +33,13 @@ export function LegTimeline({
           {line.name} · {line.mode} {tripRun.tripNumber} to {tripRun.headsign}
         </Text>
       </Row>
-      {stops.map((stop, index) => (
+      {visibleStops.map((stop, index) => (
         <TimelineRow
           key={stop.stopIndex}
           stop={stop}
           line={line}
           isFirst={index === 0}
-          isLast={index === stops.length - 1}
+          isLast={index === visibleStops.length - 1}
           onSelect={stop.canBeDestination ? onSelectDestination : undefined}
         />
       ))}

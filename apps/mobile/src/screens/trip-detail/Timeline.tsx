@@ -1,11 +1,13 @@
-import { getLastLeg, type TripResponse } from '@departure-tracker/domain';
+import type { TripResponse } from '@departure-tracker/domain';
 import { type ReactNode, useState } from 'react';
 
 import { Box } from '../../components/base/Box';
 import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
-import { getSectionIndexes } from '../../presentation/getSectionIndexes';
+import { Text } from '../../components/base/Text';
+import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import { LegTimeline } from './LegTimeline';
+import { listTimelineStops } from './listTimelineStops';
 import { TransferNote } from './TransferNote';
 
 interface TimelineProps {
@@ -13,18 +15,15 @@ interface TimelineProps {
   onSelectDestination: (stationId: string) => void;
 }
 
-function hasStopsOutsideJourney({ tripRun, onwardTripRun, journey }: TripResponse): boolean {
-  const lastRun = onwardTripRun ?? tripRun;
-  return (
-    getSectionIndexes(tripRun, journey.legs[0]).boardingIndex > 0 ||
-    getSectionIndexes(lastRun, getLastLeg(journey)).alightingIndex < lastRun.stops.length - 1
-  );
-}
-
 export function Timeline({ trip, onSelectDestination }: TimelineProps): ReactNode {
+  const context = useDisplayContext();
+  const [showsAllStops, setShowsAllStops] = useState(false);
   const { tripRun, onwardTripRun, journey } = trip;
   const [firstLeg, onwardLeg] = journey.legs;
-  const [showsAllStops, setShowsAllStops] = useState(false);
+  const firstStops = listTimelineStops(tripRun, firstLeg, context);
+  const onwardStops =
+    onwardTripRun && onwardLeg ? listTimelineStops(onwardTripRun, onwardLeg, context) : [];
+  const lastLegStops = onwardLeg ? onwardStops : firstStops;
 
   function selectDestination(stationId: string): void {
     // Keeps the later stops in view, so that the rider can choose again.
@@ -33,32 +32,39 @@ export function Timeline({ trip, onSelectDestination }: TimelineProps): ReactNod
   }
 
   return (
-    <Card>
-      <Box paddingBottom="s">
-        <LegTimeline
-          tripRun={tripRun}
-          leg={firstLeg}
-          showsAllStops={showsAllStops}
-          onSelectDestination={onwardLeg ? undefined : selectDestination}
-        />
-        {onwardTripRun && onwardLeg && (
-          <>
-            <TransferNote journey={journey} onwardLeg={onwardLeg} />
-            <LegTimeline
-              tripRun={onwardTripRun}
-              leg={onwardLeg}
-              showsAllStops={showsAllStops}
-              onSelectDestination={selectDestination}
-            />
-          </>
+    <>
+      <Card>
+        <Box paddingBottom="s">
+          <LegTimeline
+            tripRun={tripRun}
+            stops={firstStops}
+            showsAllStops={showsAllStops}
+            onSelectDestination={onwardLeg ? undefined : selectDestination}
+          />
+          {onwardTripRun && onwardLeg && (
+            <>
+              <TransferNote journey={journey} onwardLeg={onwardLeg} />
+              <LegTimeline
+                tripRun={onwardTripRun}
+                stops={onwardStops}
+                showsAllStops={showsAllStops}
+                onSelectDestination={selectDestination}
+              />
+            </>
+          )}
+        </Box>
+        {[...firstStops, ...onwardStops].some((stop) => stop.isCollapsible) && (
+          <Button
+            label={showsAllStops ? 'Show fewer stops' : 'Show all stops'}
+            onPress={() => setShowsAllStops(!showsAllStops)}
+          />
         )}
-      </Box>
-      {hasStopsOutsideJourney(trip) && (
-        <Button
-          label={showsAllStops ? 'Show only my stops' : 'Show all stops'}
-          onPress={() => setShowsAllStops(!showsAllStops)}
-        />
+      </Card>
+      {lastLegStops.some((stop) => stop.canBeDestination) && (
+        <Text variant="caption" paddingHorizontal="xs">
+          Tap a stop to make it the destination.
+        </Text>
       )}
-    </Card>
+    </>
   );
 }

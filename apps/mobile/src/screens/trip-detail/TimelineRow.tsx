@@ -61,7 +61,9 @@ export function TimelineRow({
       isRemoved={stop.isRemoved}
     />
   );
-  const platformBadge = stop.platform && <PlatformBadge display={stop.platform} />;
+  const platformBadge = stop.platform && (
+    <PlatformBadge display={stop.platform} isRemoved={stop.isRemoved} />
+  );
 
   const content = (
     <Row minHeight={MIN_ROW_HEIGHT} paddingHorizontal="l" gap="s">

@@ -5,8 +5,10 @@ import { useApp } from '../../app/AppContext';
 import { Box } from '../../components/base/Box';
 import { MODE_ICONS } from '../../components/transit/modeIcons';
 import { useLineColour } from '../../components/transit/useLineColour';
+import { ensureContrast } from '../../theme/contrast';
 import { useTheme } from '../../theme/useTheme';
 
+const MIN_GRAPHIC_CONTRAST = 3;
 const TRACK_WIDTH = 5;
 const VEHICLE_MARKER_SIZE = 26;
 
@@ -29,7 +31,7 @@ export function TimelineTrack({
 }: TimelineTrackProps): ReactNode {
   const { components } = useApp().device;
   const { colors } = useTheme();
-  const lineColour = useLineColour(line);
+  const lineColour = ensureContrast(useLineColour(line), colors.surface, MIN_GRAPHIC_CONTRAST);
   const dotSize = isEndpoint ? 18 : 13;
   return (
     <Box

@@ -58,7 +58,7 @@ export function TripDetailScreen(props: ScreenPropsByName['TripDetail']): ReactN
           <>
             <TripStatusBanner journey={trip.journey} />
             <TripActions trip={trip} />
-            <AlertList alerts={trip.alerts} previewCount={3} />
+            <AlertList alerts={trip.alerts} maxRowCount={3} />
             <Timeline
               trip={trip}
               onSelectDestination={(destId) => setJourneyReference({ ...journeyReference, destId })}

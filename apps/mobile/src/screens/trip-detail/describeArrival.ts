@@ -1,12 +1,7 @@
-import {
-  findSkippedStop,
-  formatClockTime,
-  getAlightingStop,
-  type Journey,
-} from '@departure-tracker/domain';
+import { findSkippedStop, getAlightingStop, type Journey } from '@departure-tracker/domain';
 
 import type { DisplayContext } from '../../presentation/DisplayContext';
-import { getJourneyDisplay } from '../../presentation/RunDisplay';
+import { formatArrivalTime, getJourneyDisplay } from '../../presentation/RunDisplay';
 import { formatOtherDay } from '../../presentation/TimeDisplay';
 
 function selectArrivalVerb(journey: Journey): string {
@@ -36,7 +31,7 @@ export function describeArrival(journey: Journey, { network }: DisplayContext): 
     return 'There is no later connection';
   }
   const destination = network.getStationName(getAlightingStop(journey).stationId);
-  const time = formatClockTime(journey.onwardArriveAt ?? journey.arriveAt, network.region.timeZone);
+  const time = formatArrivalTime(journey, network);
   return `${selectArrivalVerb(journey)} at ${destination} at ${time}`;
 }
 

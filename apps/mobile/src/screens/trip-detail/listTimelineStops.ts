@@ -26,6 +26,8 @@ export interface TimelineStop {
   hasDeparted: boolean;
   /** The vehicle is between the previous stop and this one. */
   isNextStop: boolean;
+  /** Outside the rider's section, or passed before the vehicle's last stop. */
+  isCollapsible: boolean;
   canBeDestination: boolean;
   platform: PlatformDisplay | undefined;
 }
@@ -75,6 +77,8 @@ export function listTimelineStops(
       isRemoved: isCancelled || stop.skipped,
       hasDeparted: stop.hasDeparted,
       isNextStop: stopIndex === nextStopIndex && stopIndex > 0,
+      isCollapsible:
+        role === 'outside' || (role === 'intermediate' && stopIndex < nextStopIndex - 1),
       canBeDestination: stopIndex > boardingIndex && role !== 'alighting' && freshness !== 'cached',
       platform: showsPlatform
         ? getPlatformDisplay(stop, network.getLine(tripRun.lineId), network)

@@ -25,32 +25,25 @@ function getTimeMode({ time, arriveBy }: SearchFieldsProps['fields']): TimeMode 
   return arriveBy ? 'arriveBy' : 'leaveAt';
 }
 
-type OpenPicker =
-  { name: 'date' } | { name: 'time'; initialTime: string; arriveBy: boolean | undefined };
-
 export function TimeFields({ fields, onChange, isDisabled }: SearchFieldsProps): ReactNode {
   const { DatePicker, TimePicker } = useApp().device.components;
   const { network, today } = useDisplayContext();
   const currentTime = formatClockTime(useNowMs(), network.region.timeZone);
-  const [picker, setPicker] = useState<OpenPicker>();
+  const [openPicker, setOpenPicker] = useState<'date' | 'time'>();
   const { date = today, time = currentTime } = fields;
+  const timeMode = getTimeMode(fields);
+  const dateText = formatDate(date, today);
 
-  function openTimePicker(arriveBy: boolean | undefined): void {
-    setPicker({ name: 'time', initialTime: time, arriveBy });
-  }
-
-  function selectTimeMode(timeMode: TimeMode): void {
-    if (timeMode === 'leaveNow') {
-      onChange({ date: undefined, time: undefined, arriveBy: undefined });
-    } else if (fields.time === undefined) {
-      openTimePicker(timeMode === 'arriveBy');
-    } else {
-      onChange({ arriveBy: timeMode === 'arriveBy' });
-    }
+  function selectTimeMode(newMode: TimeMode): void {
+    onChange(
+      newMode === 'leaveNow'
+        ? { date: undefined, time: undefined, arriveBy: undefined }
+        : { time, arriveBy: newMode === 'arriveBy' },
+    );
   }
 
   function closePicker(): void {
-    setPicker(undefined);
+    setOpenPicker(undefined);
   }
 
   function confirmPicker(changes: SearchFieldsProps['fields']): void {
@@ -63,43 +56,45 @@ export function TimeFields({ fields, onChange, isDisabled }: SearchFieldsProps):
       <SegmentedControl
         label="When"
         options={TIME_MODE_OPTIONS}
-        value={getTimeMode(fields)}
+        value={timeMode}
         onChange={selectTimeMode}
         isDisabled={isDisabled}
       />
-      <Row gap="s" flexWrap="wrap">
-        <Button
-          variant="secondary"
-          icon="calendar"
-          label={formatDate(date, today)}
-          aria-label={`Date: ${formatDate(date, today)}`}
-          flexGrow={1}
-          disabled={isDisabled}
-          onPress={() => setPicker({ name: 'date' })}
-        />
-        <Button
-          variant="secondary"
-          icon="clock"
-          label={time}
-          aria-label={`Time: ${time}`}
-          flexGrow={1}
-          disabled={isDisabled}
-          onPress={() => openTimePicker(fields.arriveBy)}
-        />
-      </Row>
-      {picker?.name === 'date' && (
+      {timeMode !== 'leaveNow' && (
+        <Row gap="s" flexWrap="wrap">
+          <Button
+            variant="secondary"
+            icon="calendar"
+            label={dateText}
+            aria-label={`Date: ${dateText}`}
+            flexGrow={1}
+            disabled={isDisabled}
+            onPress={() => setOpenPicker('date')}
+          />
+          <Button
+            variant="secondary"
+            icon="clock"
+            label={time}
+            aria-label={`Time: ${time}`}
+            flexGrow={1}
+            disabled={isDisabled}
+            onPress={() => setOpenPicker('time')}
+          />
+        </Row>
+      )}
+      {openPicker === 'date' && (
         <DatePicker
           value={date}
           minDate={today}
           maxDate={addDays(today, MAX_SEARCH_DAYS_AHEAD)}
-          onConfirm={(newDate) => confirmPicker({ date: newDate, time })}
+          onConfirm={(newDate) => confirmPicker({ date: newDate })}
           onCancel={closePicker}
         />
       )}
-      {picker?.name === 'time' && (
+      {openPicker === 'time' && (
         <TimePicker
-          value={picker.initialTime}
-          onConfirm={(newTime) => confirmPicker({ time: newTime, arriveBy: picker.arriveBy })}
+          value={time}
+          onConfirm={(newTime) => confirmPicker({ time: newTime })}
           onCancel={closePicker}
         />
       )}

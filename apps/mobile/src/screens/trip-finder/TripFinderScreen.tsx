@@ -25,6 +25,27 @@ export function TripFinderScreen({ initialSearch }: ScreenPropsByName['TripFinde
   const { fields, updateFields, search } = useSearchForm(initialSearch);
   const query = useJourneysQuery(search);
 
+  const journeys = query.data?.journeys ?? [];
+  // "Arrive by" leads with the last trip that is in time.
+  const isReversed = search?.arriveBy;
+
+  const earlierButton = query.hasPreviousPage && (
+    <Button
+      variant="secondary"
+      label="Earlier trips"
+      disabled={!isOnline || query.isFetchingPreviousPage}
+      onPress={() => void query.fetchPreviousPage()}
+    />
+  );
+  const laterButton = query.hasNextPage && (
+    <Button
+      variant="secondary"
+      label="Later trips"
+      disabled={!isOnline || query.isFetchingNextPage}
+      onPress={() => void query.fetchNextPage()}
+    />
+  );
+
   function renderEmptyState(): ReactElement {
     if (!isOnline) {
       return <NeedsConnection />;
@@ -51,7 +72,7 @@ export function TripFinderScreen({ initialSearch }: ScreenPropsByName['TripFinde
   return (
     <LiveScreen query={query}>
       <CardList
-        items={query.data?.journeys ?? []}
+        items={isReversed ? [...journeys].reverse() : journeys}
         getKey={(journey) => journey.id}
         renderRow={(journey) => <JourneyRow journey={journey} />}
         onRefresh={async () => search && query.refetch()}
@@ -72,26 +93,12 @@ export function TripFinderScreen({ initialSearch }: ScreenPropsByName['TripFinde
                 }}
               />
             )}
-            {query.hasPreviousPage && (
-              <Button
-                variant="secondary"
-                label="Earlier trips"
-                disabled={!isOnline || query.isFetchingPreviousPage}
-                onPress={() => void query.fetchPreviousPage()}
-              />
-            )}
+            {isReversed ? laterButton : earlierButton}
           </>
         }
         footer={
           <>
-            {query.hasNextPage && (
-              <Button
-                variant="secondary"
-                label="Later trips"
-                disabled={!isOnline || query.isFetchingNextPage}
-                onPress={() => void query.fetchNextPage()}
-              />
-            )}
+            {isReversed ? earlierButton : laterButton}
             <UpdateCaption query={query} />
           </>
         }
