@@ -1,0 +1,114 @@
+import { createFavourite } from '../../apps/server/test/factories/createFavourite';
+import { openFavouriteSetup } from '../support/flows';
+import { launchApp } from '../support/launchApp';
+import { createInstant } from '../support/timetable';
+import {
+  findControl,
+  findLabel,
+  findTestId,
+  findText,
+  getVisibleScreen,
+  listRowLabels,
+  openTab,
+  pressControl,
+} from '../support/ui';
+
+function listCheckedDays() {
+  return getVisibleScreen()
+    .getAllByRole('checkbox', { checked: true })
+    .map(({ props }) => props.accessibilityLabel);
+}
+
+async function editFavourite() {
+  await openTab('Favourites');
+  await pressControl(/^08:00 train.*Today/);
+}
+
+it('presets the days from the service calendar', async () => {
+  await launchApp();
+
+  await openFavouriteSetup('Oakville', 'Union', '08:00');
+  await findText('Days you ride');
+
+  expect(listCheckedDays()).toEqual(['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']);
+});
+
+it('leads to Favourites with the saved trip', async () => {
+  await launchApp();
+  await openFavouriteSetup('Oakville', 'Pickering', '08:00');
+
+  await pressControl('Save favourite');
+
+  expect(
+    await findLabel(/^08:00 train from Oakville to Pickering, scheduled, Today/),
+  ).toBeOnTheScreen();
+});
+
+it('refuses to save without a day', async () => {
+  await launchApp({ favourites: [createFavourite({ daysOfWeek: [1] })] });
+  await editFavourite();
+
+  await pressControl('Monday', 'checkbox');
+
+  expect(await findText('Choose at least one day')).toBeOnTheScreen();
+  expect(await findControl('Save favourite')).toBeDisabled();
+});
+
+it('takes the departure time of a newly chosen boarding stop', async () => {
+  await launchApp({ favourites: [createFavourite()] });
+  await editFavourite();
+
+  await pressControl(/^From:/);
+  await pressControl('Clarkson GO', 'radio');
+  await pressControl('Save favourite');
+
+  expect(await findLabel(/^08:08 train from Clarkson to Union Station/)).toBeOnTheScreen();
+});
+
+it('moves the leave time with the time from door to platform', async () => {
+  await launchApp({ favourites: [createFavourite({ accessTimeMin: 15 })] });
+  await editFavourite();
+
+  await pressControl('Increase door to platform');
+  await pressControl('Save favourite');
+  await findTestId('screen-Favourites');
+  await openTab('Dashboard');
+
+  expect(await findText('Leave by 07:43 for the 08:00')).toBeOnTheScreen();
+});
+
+it('sends a reminder at the leave time once it is switched on', async () => {
+  const { publishFeeds, deliverPushes } = await launchApp({ favourites: [createFavourite()] });
+  await editFavourite();
+
+  await pressControl('Time to leave', 'switch');
+  await pressControl('Save favourite');
+  await publishFeeds({}, createInstant('07:44'));
+
+  expect(await deliverPushes()).toMatchObject([{ data: { kind: 'departureReminder' } }]);
+});
+
+it('sends the platform once platform updates are switched on', async () => {
+  const { publishFeeds, deliverPushes } = await launchApp({ favourites: [createFavourite()] });
+  await editFavourite();
+
+  await pressControl('Platform updates', 'switch');
+  await pressControl('Save favourite');
+  await publishFeeds({
+    stationPlatforms: { stationId: 'OA', platforms: [{ tripNumber: '1000', platform: '2' }] },
+  });
+
+  expect(await deliverPushes()).toMatchObject([{ data: { kind: 'platformChange' } }]);
+});
+
+it('offers the return trip in the evening after saving a morning trip', async () => {
+  await launchApp();
+  await openFavouriteSetup('Oakville', 'Union', '08:00');
+  await pressControl('Save favourite');
+
+  await pressControl('Add return trip');
+  await findTestId('screen-TripFinder');
+
+  const [firstResult] = await listRowLabels();
+  expect(firstResult).toContain('17:10 train, arrives 17:40');
+});

@@ -1,0 +1,140 @@
+import { fireEvent } from '@testing-library/react-native';
+
+import { createFavourite } from '../../apps/server/test/factories/createFavourite';
+import {
+  createCancellation,
+  createDelay,
+  createSkippedStop,
+} from '../../apps/server/test/factories/createSnapshot';
+import { launchApp } from '../support/launchApp';
+import { createInstant, THROUGH_TRIP } from '../support/timetable';
+import { findLabel, findTestId, findText, openTab, pressControl } from '../support/ui';
+
+async function openFavourites(options = {}) {
+  const session = await launchApp({ favourites: [createFavourite()], ...options });
+  await openTab('Favourites');
+  return session;
+}
+
+describe('status chip', () => {
+  it.each([
+    ['Scheduled', createInstant('07:30'), []],
+    ['On time', createInstant('07:30'), [createDelay({ tripId: '1000', delayMin: 0 })]],
+    ['Running', createInstant('08:10'), [createDelay({ tripId: '1000', delayMin: 0 })]],
+    ['Cancelled', createInstant('07:30'), [createCancellation({ tripId: '1000' })]],
+    ['Not stopping', createInstant('07:30'), [createSkippedStop({ tripId: '1000', stopId: 'OA' })]],
+    ['Not running today', createInstant('07:30', '2026-11-14'), []],
+  ])('reads "%s"', async (expectedText, now, tripUpdates) => {
+    await openFavourites({ now, feeds: { tripUpdates } });
+
+    expect(await findText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows the delay of the first leg of a through train', async () => {
+    await openFavourites({
+      favourites: [createFavourite(THROUGH_TRIP)],
+      feeds: { tripUpdates: [createDelay({ tripId: '1000', delayMin: 20 })] },
+    });
+
+    expect(await findText('Delayed +20 min')).toBeOnTheScreen();
+  });
+});
+
+describe('after a timetable change', () => {
+  it('shows how far the train has moved', async () => {
+    await openFavourites({ favourites: [createFavourite({ schedDepTime: '08:02' })] });
+
+    expect(await findText('2 min earlier today')).toBeOnTheScreen();
+  });
+
+  it('switches a withdrawn trip to the closest one', async () => {
+    await openFavourites({
+      favourites: [
+        createFavourite({ schedDepTime: '08:50', legs: [{ lineId: 'LW', tripNumber: '1777' }] }),
+      ],
+    });
+
+    await pressControl('Switch to the 09:00');
+    await pressControl('Save favourite');
+
+    expect(
+      await findLabel(/^09:00 train from Oakville to Union Station, scheduled/),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that a station is no longer in the timetable', async () => {
+    await openFavourites({ favourites: [createFavourite({ originId: 'CLOSED' })] });
+
+    expect(await findText(/stations is no longer in the timetable/)).toBeOnTheScreen();
+  });
+});
+
+describe('deletion', () => {
+  it('follows a swipe', async () => {
+    await openFavourites();
+
+    fireEvent(await findTestId('swipe-row'), 'delete');
+
+    expect(await findText('No favourites yet')).toBeOnTheScreen();
+  });
+
+  it('follows the accessibility action', async () => {
+    await openFavourites();
+
+    fireEvent(await findLabel(/^08:00 train/), 'accessibilityAction', {
+      nativeEvent: { actionName: 'delete' },
+    });
+
+    expect(await findText('No favourites yet')).toBeOnTheScreen();
+  });
+
+  it('can be undone', async () => {
+    await openFavourites();
+    fireEvent(await findTestId('swipe-row'), 'delete');
+
+    await pressControl('Undo');
+
+    expect(await findLabel(/^08:00 train/)).toBeOnTheScreen();
+  });
+});
+
+describe('History', () => {
+  async function openHistoryAfterCancellation() {
+    const session = await openFavourites({
+      feeds: { tripUpdates: [createCancellation({ tripId: '1000' })] },
+    });
+    await session.deliverPushes();
+    await pressControl('History');
+    return session;
+  }
+
+  it('says so when there has been no notification', async () => {
+    await openFavourites();
+
+    await pressControl('History');
+
+    expect(await findText('No notifications')).toBeOnTheScreen();
+  });
+
+  it('lists a disruption with its alternative', async () => {
+    await openHistoryAfterCancellation();
+
+    expect(await findText('08:00 cancelled. Next: 08:20, arrives 08:50.')).toBeOnTheScreen();
+  });
+
+  it('shows the deadline of a guarantee claim', async () => {
+    await openHistoryAfterCancellation();
+
+    expect(await findText('Deadline: Wed, Dec 9')).toBeOnTheScreen();
+  });
+
+  it("opens the region's claim page", async () => {
+    const { device } = await openHistoryAfterCancellation();
+
+    await pressControl('Claim', 'link');
+
+    expect(device.dialogs.openUrl).toHaveBeenCalledWith(
+      expect.stringContaining('/service-guarantee/'),
+    );
+  });
+});

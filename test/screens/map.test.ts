@@ -1,0 +1,91 @@
+import { fireEvent, within } from '@testing-library/react-native';
+
+import { createDelay } from '../../apps/server/test/factories/createSnapshot';
+import { openTrip } from '../support/flows';
+import { launchApp } from '../support/launchApp';
+import { createInstant, TODAY } from '../support/timetable';
+import {
+  findControl,
+  findLabel,
+  findTestId,
+  findText,
+  getVisibleScreen,
+  listRowLabels,
+  openTab,
+  pressControl,
+} from '../support/ui';
+
+const now = createInstant('08:02');
+const updatedAtMs = Date.parse(now);
+
+const feeds = {
+  tripUpdates: [createDelay({ tripId: '1000', delayMin: 6 })],
+  vehiclePositions: [
+    // 2 km and 29 km from the rider.
+    { tripId: '1000', lat: 43.44, lon: -79.7, bearing: 40, updatedAtMs },
+    { tripId: '1001', lat: 43.63, lon: -79.42, updatedAtMs },
+  ],
+};
+
+async function openMap() {
+  const session = await launchApp({ now, feeds });
+  await openTab('Map');
+  await findLabel(/train to Union Station GO/);
+  return { ...session, map: await findTestId('vehicle-map') };
+}
+
+it('centres on the rider', async () => {
+  const { map, device } = await openMap();
+
+  expect(map.props.centre).toEqual(device.position);
+});
+
+it('draws the vehicles within 15 km, with their heading', async () => {
+  const { map } = await openMap();
+
+  expect(map.props.vehicles.features).toMatchObject([
+    {
+      geometry: { coordinates: [-79.7, 43.44] },
+      properties: { label: 'LW', mode: 'train', bearing: 40 },
+    },
+  ]);
+});
+
+it('shows the line, destination and delay of a tapped vehicle', async () => {
+  const { map } = await openMap();
+
+  fireEvent(map, 'selectVehicle', `${TODAY}/1000`);
+
+  expect(await listRowLabels(/train/, await findTestId('vehicle-card'))).toEqual([
+    'Lakeshore West train to Union Station GO, delayed 6 minutes.',
+  ]);
+});
+
+it('keeps the vehicle list usable when the map is unavailable', async () => {
+  const { map } = await openMap();
+  fireEvent(map, 'availabilityChange', false);
+  await findText('Map unavailable');
+
+  await pressControl(/train to Union Station GO/);
+
+  expect(await findText('Burlington to Union Station')).toBeOnTheScreen();
+});
+
+it('shows a vehicle beyond 15 km through "Show on map"', async () => {
+  await launchApp({ now, feeds });
+  await openTrip('Oakville', 'Burlington', '08:22');
+
+  await pressControl('Show on map');
+
+  expect(await findTestId('vehicle-card')).toHaveTextContent(/Burlington GO/);
+  expect((await findTestId('vehicle-map')).props.centre).toMatchObject({ lat: 43.63, lon: -79.42 });
+});
+
+it('offers no "Show on map" for a run without a position', async () => {
+  await launchApp({ now, feeds });
+
+  await openTrip('Oakville', 'Union', '08:20');
+  await findControl('Share');
+
+  expect(getVisibleScreen().queryByText('Show on map')).toBeNull();
+});
