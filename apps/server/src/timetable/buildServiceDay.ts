@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { type CalendarDate, SECOND_MS } from '@departure-tracker/domain';
 import type { LRUCache } from 'lru-cache';
@@ -72,7 +72,7 @@ export function buildServiceDay(
   const getRunsByTripNumber = memoize(() => groupBy(runs, (run) => run.trip.tripNumber));
   const getRunsByPattern = memoize(() => groupBy(runs, (run) => run.trip.pattern));
   // A day that is evicted and built again must not get calls that refer to its former runs.
-  const cacheKeyPrefix = randomUUID();
+  const cacheKeyPrefix = randomBytes(8).toString('hex');
 
   function buildCallList(kind: keyof typeof CALL_FIELDS, stationId: string): ScheduledCall[] {
     const fields = CALL_FIELDS[kind];
