@@ -61,6 +61,7 @@ async function main(): Promise<void> {
     },
   });
   await tasks.refreshTimetable();
+  await tasks.pollFeeds();
   printAddresses(url);
 }
 

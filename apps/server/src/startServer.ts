@@ -17,7 +17,7 @@ import type { WeatherProvider } from './weather/WeatherProvider';
 
 const ROUTE_DATABASE_TIMEOUT_MS = 5 * SECOND_MS;
 
-export interface ServerComponents {
+interface ServerComponents {
   httpServer: HttpServer;
   database: Database;
   store: TransitStore;

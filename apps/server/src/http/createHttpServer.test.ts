@@ -104,6 +104,14 @@ describe('limits', () => {
     expect(response.statusCode).toBe(400);
   });
 
+  it('allows 10 s for the headers and 15 s for the whole request', async () => {
+    const { server } = await createServer();
+
+    const { headersTimeout, requestTimeout } = server.server;
+
+    expect([headersTimeout, requestTimeout]).toEqual([10_000, 15_000]);
+  });
+
   it('returns 429 with Retry-After beyond rateLimitPerMinute', async () => {
     const { server } = await createServer({ rateLimitPerMinute: 1 });
     await server.inject('/stops/UN');

@@ -47,6 +47,8 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 15 * SECOND_MS,
+    // Node.js applies requestTimeout to the body only if headersTimeout is shorter.
+    http: { headersTimeout: 10 * SECOND_MS, connectionsCheckingInterval: SECOND_MS },
     connectionTimeout: 30 * SECOND_MS,
     // The schemas limit each parameter, with a 400 that names it.
     routerOptions: { maxParamLength: maxHeaderSize },

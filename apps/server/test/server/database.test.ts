@@ -97,4 +97,13 @@ describe('migrateDatabase', () => {
     const appliedNames = sql`(select array_agg(name order by name) from kysely_migration)`;
     expect(await selectValue(appliedNames)).toEqual(Object.keys(migrations));
   });
+
+  it('refuses a database that a later release has migrated', async () => {
+    const { database, databaseUrl, dropDatabase } = await createTestDatabase();
+    await sql`insert into kysely_migration values ('999-later', '2100-01-01')`.execute(database);
+
+    const result = migrateDatabase(databaseUrl).finally(dropDatabase);
+
+    await expect(result).rejects.toThrow('Cannot migrate the database at DATABASE_URL');
+  });
 });

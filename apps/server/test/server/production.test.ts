@@ -176,3 +176,17 @@ describe('a failed Metrolinx request', () => {
     expect(JSON.stringify([envelopes, server.logLines, server.stderr])).not.toContain(API_KEY);
   });
 });
+
+it('logs an uncaught exception with its URL redacted, and exits with code 1', async () => {
+  const script = `process.on('SIGUSR2', () => { throw new Error('http://feeds.test?key=1'); });`;
+  const server = await startServer({
+    ...variables,
+    NODE_OPTIONS: `--require ${writeFile('throwOnSignal.js', script)}`,
+  });
+
+  server.sendSignal('SIGUSR2');
+  const exitCode = await server.waitForExitCode();
+
+  const { err } = await server.waitForLogLine('Uncaught exception');
+  expect({ exitCode, message: err.message }).toEqual({ exitCode: 1, message: 'http://feeds.test' });
+});
