@@ -30,7 +30,7 @@ function isRowCurrent(liveCall: LiveCall, kind: BoardKind): boolean {
   return !liveCall.hasDeparted || nowMs < liveCall.departureMs + retentionMs;
 }
 
-/** Whether a rider can travel between the board's call and `stationId`, in the board's direction. */
+/** Whether a rider can travel between this call and `stationId`, in the board's direction. */
 function servesStation(
   { liveRun, callIndex }: LiveCall,
   kind: BoardKind,
@@ -54,7 +54,7 @@ function matchesFilter(liveCall: LiveCall, { kind, mode, callsAtStationId }: Boa
   );
 }
 
-/** Lists, in scheduled order, the first `limit` calls that are scheduled within `windowMs` or late. */
+/** Lists, in scheduled order, the first `limit` current calls up to `windowMs` from now. */
 export function listBoardCalls(
   filter: BoardFilter,
   { windowMs, limit }: { windowMs: number; limit: number },

@@ -6,7 +6,7 @@ import type { Schedule } from '../timetable/Schedule';
 import { findFavouriteStations } from './findFavouriteStations';
 import { getShiftMin } from './getShiftMin';
 
-/** Finds the date's journey between a favourite's stations that is nearest to its time, on any line. */
+/** Finds the date's journey between a favourite's stations, on any line, nearest to its time. */
 export function findClosestJourney(
   schedule: Schedule,
   favouriteTrip: FavouriteTrip,

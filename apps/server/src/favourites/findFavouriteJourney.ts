@@ -13,7 +13,7 @@ import type { Schedule, ScheduledRun } from '../timetable/Schedule';
 import { findFavouriteStations } from './findFavouriteStations';
 import { getShiftMin } from './getShiftMin';
 
-/** Buses are renumbered between timetables, so a bus this close counts as the same trip. */
+/** A bus this close to the saved time counts as the same trip, whatever its number. */
 const MAX_BUS_SHIFT_MIN = 5;
 
 /** Lists the date's journeys on the favourite's lines that leave within 30 minutes of its time. */
@@ -49,7 +49,7 @@ function hasSavedTripNumber(
   return legs[legIndex]?.run.trip.tripNumber === favouriteTrip.legs[legIndex]?.tripNumber;
 }
 
-/** Times shift between dates, so this takes the exact time, else the number, else the nearest bus. */
+/** Times shift between dates: takes the exact time, else the number, else the nearest bus. */
 function findFirstRun(
   candidates: ScheduledJourney[],
   favouriteTrip: FavouriteTrip,

@@ -9,7 +9,7 @@ export function getDepartureSeconds({ legs }: ScheduledJourney): number {
   return run.trip.startSeconds + getCall(run, boardingIndex).departureOffsetSeconds;
 }
 
-/** Returns how many minutes after a favourite's `schedDepTime` the journey is scheduled to leave. */
+/** Returns the journey's scheduled departure minus a favourite's `schedDepTime`. */
 export function getShiftMin(journey: ScheduledJourney, schedDepTime: string): number {
   return Math.floor((getDepartureSeconds(journey) - parseServiceTime(schedDepTime)) / 60);
 }

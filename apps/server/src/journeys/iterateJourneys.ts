@@ -8,7 +8,7 @@ import { buildJourneyIndex, type IndexedJourney, type JourneySearch } from './bu
 
 /** Journeys are indexed once per partition of time. Unlike service days, these never overlap. */
 const PARTITION_MS = 6 * HOUR_MS;
-/** About 50 MB. */
+/** About 60 MB on GO's timetable. */
 const MAX_CACHED_JOURNEY_COUNT = 100_000;
 
 const partitionCache = new ScheduleCache<IndexedJourney[]>(

@@ -23,7 +23,7 @@ export function listDirectJourneys(
   return journeys;
 }
 
-/** Lists the two-leg journeys that depart within `range`, by departure and then onward departure. */
+/** Lists the two-leg journeys that depart within `range`, by the departure of each leg. */
 export function listThroughJourneys(
   schedule: Schedule,
   { originId, destId }: StationPair,

@@ -3,7 +3,7 @@ import type { RunSummary } from '@departure-tracker/domain';
 import type { ScheduledRun } from '../timetable/Schedule';
 import type { Progress } from './getProgress';
 
-/** Callers extend the result with `Object.assign`, which V8 runs several times faster than a spread. */
+/** Extend the result with `Object.assign`: a spread is several times slower on Node 20. */
 export function buildRunSummary(
   { trip, serviceDate }: ScheduledRun,
   progress: Progress,

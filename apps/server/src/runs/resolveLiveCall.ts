@@ -5,7 +5,7 @@ import type { Call } from '../timetable/Timetable';
 import type { LiveRun } from './resolveLiveRun';
 import { getCall, getScheduledArrivalMs, getScheduledDepartureMs } from './scheduledCalls';
 
-/** One call of a live run, in numbers. Queries filter on these, and format only what they return. */
+/** One call of a live run, in numbers. Queries filter on these, and format only their results. */
 export interface LiveCall {
   liveRun: LiveRun;
   callIndex: number;
