@@ -22,6 +22,7 @@ export function FilterChips<Value>({
             role="radio"
             aria-checked={isSelected}
             flexShrink={1}
+            paddingVertical="xxs"
             backgroundColor="background"
             onPress={() => onChange(option.value)}
           >

@@ -20,7 +20,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode 
       minHeight={MIN_TOUCH_SIZE}
       style={{ marginTop: -8 }}
     >
-      <Text variant="heading" role="heading" flexShrink={1}>
+      <Text variant="heading" role="heading" flexShrink={1} paddingVertical="m">
         {title}
       </Text>
       {action && <Button {...action} paddingHorizontal="xs" />}

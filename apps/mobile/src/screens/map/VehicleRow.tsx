@@ -10,6 +10,7 @@ import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import { MODE_ICONS } from '../../components/transit/modeIcons';
 import { RunTitle } from '../../components/transit/RunTitle';
 import { StatusText } from '../../components/transit/StatusText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNavigator } from '../../navigation/ScreenContext';
 import { joinSpokenText } from '../../presentation/joinText';
 import { selectStatusLabel } from '../../presentation/StatusLabel';
@@ -24,6 +25,7 @@ export const VehicleRow = memo(function VehicleRow({
   distance,
 }: VehicleRowProps): ReactNode {
   const navigator = useNavigator();
+  const isLargeText = useIsLargeText();
   const { network, freshness } = useDisplayContext();
   const { tripId, serviceDate, branch, headsign } = vehicle;
   const line = network.getLine(vehicle.lineId);
@@ -39,10 +41,10 @@ export const VehicleRow = memo(function VehicleRow({
         navigator.pushScreen('TripDetail', { journeyReference: { tripId, serviceDate } })
       }
     >
-      <Icon name={MODE_ICONS[line.mode]} size={22} />
+      {!isLargeText && <Icon name={MODE_ICONS[line.mode]} size={22} />}
       <Box flex={1} gap="xs" paddingVertical="xxs">
         <RunTitle line={line} branch={branch} title={headsign} />
-        <Row flexWrap="wrap" columnGap="s">
+        <Row flexWrap="wrap" columnGap="m">
           <StatusText status={status} />
           {distance !== undefined && (
             <Text variant="detail" color="text">
@@ -51,7 +53,7 @@ export const VehicleRow = memo(function VehicleRow({
           )}
         </Row>
       </Box>
-      <Icon name="chevron-right" />
+      {!isLargeText && <Icon name="chevron-right" />}
     </ListRow>
   );
 });

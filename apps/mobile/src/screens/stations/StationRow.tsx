@@ -6,6 +6,7 @@ import { Icon } from '../../components/base/Icon';
 import { ListRow } from '../../components/base/ListRow';
 import { RowLabel } from '../../components/base/RowLabel';
 import { MODE_ICONS } from '../../components/transit/modeIcons';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinDetails, joinSpokenText } from '../../presentation/joinText';
 import { formatDistance } from '../../presentation/units';
 import { useAppSelector } from '../../store/useAppSelector';
@@ -26,6 +27,7 @@ interface StationRowProps {
 
 export function StationRow({ station, distanceMetres, onSelect }: StationRowProps): ReactNode {
   const { units, homeStationId } = useAppSelector((state) => state.prefs);
+  const isLargeText = useIsLargeText();
   const isRail = station.modes.includes('train');
   const details = [
     distanceMetres !== undefined && formatDistance(distanceMetres, units),
@@ -37,14 +39,20 @@ export function StationRow({ station, distanceMetres, onSelect }: StationRowProp
       aria-label={joinSpokenText(station.name, ...details)}
       onPress={() => onSelect(station)}
     >
-      <Box padding="s" borderRadius="m" backgroundColor={isRail ? 'accentSurface' : 'surfaceMuted'}>
-        <Icon
-          name={MODE_ICONS[isRail ? 'train' : 'bus']}
-          colour={isRail ? 'accent' : 'textMuted'}
-        />
-      </Box>
+      {!isLargeText && (
+        <Box
+          padding="s"
+          borderRadius="m"
+          backgroundColor={isRail ? 'accentSurface' : 'surfaceMuted'}
+        >
+          <Icon
+            name={MODE_ICONS[isRail ? 'train' : 'bus']}
+            colour={isRail ? 'accent' : 'textMuted'}
+          />
+        </Box>
+      )}
       <RowLabel label={station.name} description={joinDetails(...details)} />
-      <Icon name="chevron-right" />
+      {!isLargeText && <Icon name="chevron-right" />}
     </ListRow>
   );
 }
