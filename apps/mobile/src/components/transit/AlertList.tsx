@@ -10,13 +10,10 @@ import { Icon } from '../base/Icon';
 import { ListRow } from '../base/ListRow';
 import { Text } from '../base/Text';
 
-const SEVERITY_STYLES: Record<
-  Alert['severity'],
-  { rank: number; icon: IconName; colour: ColourName }
-> = {
-  severe: { rank: 0, icon: 'triangle-alert', colour: 'danger' },
-  warning: { rank: 1, icon: 'triangle-alert', colour: 'warning' },
-  info: { rank: 2, icon: 'info', colour: 'textMuted' },
+const SEVERITY_STYLES: Record<Alert['severity'], { icon: IconName; colour: ColourName }> = {
+  severe: { icon: 'triangle-alert', colour: 'danger' },
+  warning: { icon: 'triangle-alert', colour: 'warning' },
+  info: { icon: 'info', colour: 'textMuted' },
 };
 
 interface DisclosureRowProps {
@@ -64,18 +61,15 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
 }
 
 interface AlertListProps {
+  /** Most severe first, as the server orders them. */
   alerts: Alert[];
   /** More alerts than this collapse into one row. A hub can have dozens of standing notices. */
   maxRowCount: number;
 }
 
-/** Lists alerts, most severe first. */
 export function AlertList({ alerts, maxRowCount }: AlertListProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const sortedAlerts = [...alerts].sort(
-    (first, second) => SEVERITY_STYLES[first.severity].rank - SEVERITY_STYLES[second.severity].rank,
-  );
-  const [firstAlert] = sortedAlerts;
+  const [firstAlert] = alerts;
   if (!firstAlert) {
     return null;
   }
@@ -95,7 +89,7 @@ export function AlertList({ alerts, maxRowCount }: AlertListProps): ReactNode {
         />
       )}
       {(isExpanded || !hasSummary) &&
-        sortedAlerts.map((alert) => <AlertRow key={alert.id} alert={alert} />)}
+        alerts.map((alert) => <AlertRow key={alert.id} alert={alert} />)}
     </Card>
   );
 }
