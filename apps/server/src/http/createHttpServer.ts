@@ -17,7 +17,7 @@ import type { HttpServer } from './HttpServer';
 import { logRequest } from './logRequest';
 
 const MAX_BODY_BYTES = 64 * 1024;
-/** An open app sends up to 10 requests a minute, and a carrier puts many behind one address. */
+/** An open app sends about 10 requests a minute, and a carrier puts many behind one address. */
 const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
 
 /** Level 2 gives a board a tenth more bytes than the default levels, in half the CPU time. */
