@@ -1,9 +1,9 @@
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { createInstallationClient } from '../../apps/server/test/installations/createInstallationClient';
 import { LINE_ALERT } from '../../apps/server/test/notifications/commuteFeeds';
-import { getInstant } from '../../apps/server/test/notifications/commuteTimetable';
 import { pollAndDeliver } from '../../apps/server/test/notifications/pollAndDeliver';
 import { startTestServer } from '../../apps/server/test/support/startTestServer';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 
 const SATURDAY = '2026-11-07';
 const MONDAY = '2026-11-09';
@@ -14,7 +14,7 @@ const GTFS = {
 let server;
 
 beforeEach(async () => {
-  server = await startTestServer({ now: getInstant(`${SATURDAY} 07:00`), gtfs: GTFS });
+  server = await startTestServer({ now: toInstant(`${SATURDAY} 07:00`), gtfs: GTFS });
   await createInstallationClient(server.url).putInstallation({
     prefs: { leadMin: 90 },
     favourites: [createFavourite({ schedDepTime: '09:00', daysOfWeek: [1, 2, 3, 4, 5] })],

@@ -1,16 +1,16 @@
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { createInstallationClient } from '../../apps/server/test/installations/createInstallationClient';
 import { delayTrip } from '../../apps/server/test/notifications/commuteFeeds';
-import { getInstant } from '../../apps/server/test/notifications/commuteTimetable';
 import { pollAndDeliver } from '../../apps/server/test/notifications/pollAndDeliver';
 import { startTestServer } from '../../apps/server/test/support/startTestServer';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 
 const GTFS = { trips: [{ id: '1000', lineId: 'LW', stops: 'OA 08:00, UN 08:30' }] };
 
 let server;
 
 beforeEach(async () => {
-  server = await startTestServer({ now: getInstant('07:00'), gtfs: GTFS });
+  server = await startTestServer({ now: toInstant('07:00'), gtfs: GTFS });
   await createInstallationClient(server.url).putInstallation({
     favourites: [createFavourite({ schedDepTime: '08:00' })],
   });

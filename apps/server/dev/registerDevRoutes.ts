@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { alertTextSchema } from '../src/feeds/alertTextSchema';
 import { HttpError } from '../src/http/HttpError';
 import type { HttpServer } from '../src/http/HttpServer';
-import { findRunByTripNumber } from '../src/realtime/runMatching';
+import { findRunByTripNumber } from '../src/timetable/runMatching';
 import type { ScheduledRun } from '../src/timetable/Schedule';
 import type { TransitState } from '../src/transit/TransitState';
 import type { TransitStore } from '../src/transit/TransitStore';

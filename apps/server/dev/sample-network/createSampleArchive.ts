@@ -7,7 +7,7 @@ import {
   parseServiceTime,
 } from '@departure-tracker/domain';
 
-import { getItem } from '../../src/timetable/getItem';
+import { getItem } from '../../src/collections/getItem';
 import { DAY_COLUMNS } from '../../src/timetable/gtfs/readCalendars';
 import sampleNetwork from './sampleNetwork.json';
 import { type GtfsTable, zipGtfsFiles } from './zipGtfsFiles';

@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@departure-tracker/domain';
 
-import { getRunEndMs } from '../../src/realtime/getRunEndMs';
-import { getCall, getLastCallIndex } from '../../src/runs/scheduledCalls';
+import { getRunEndMs } from '../../src/timetable/getRunEndMs';
 import type { Schedule, ScheduledRun, ServiceDay } from '../../src/timetable/Schedule';
+import { getCall, getLastCallIndex } from '../../src/timetable/scheduledCalls';
 import { getCyclicItem } from './getCyclicItem';
 import type { Injections } from './Injections';
 import { type RunBehaviour, type Scenario, SCENARIO } from './scenario';

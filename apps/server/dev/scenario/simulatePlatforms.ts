@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@departure-tracker/domain';
 
 import type { PlatformUpdate } from '../../src/feeds/FeedUpdate';
-import { getScheduledDepartureMs } from '../../src/runs/scheduledCalls';
+import { getScheduledDepartureMs } from '../../src/timetable/scheduledCalls';
 import { getCyclicItem } from './getCyclicItem';
 import type { SimulatedRun } from './listSimulatedRuns';
 import { SCENARIO } from './scenario';

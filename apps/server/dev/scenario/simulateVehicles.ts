@@ -1,12 +1,12 @@
 import { getRhumbLineBearing } from 'geolib';
 
 import type { VehicleUpdate } from '../../src/feeds/FeedUpdate';
+import type { Schedule, ScheduledRun } from '../../src/timetable/Schedule';
 import {
   getCall,
   getScheduledArrivalMs,
   getScheduledDepartureMs,
-} from '../../src/runs/scheduledCalls';
-import type { Schedule, ScheduledRun } from '../../src/timetable/Schedule';
+} from '../../src/timetable/scheduledCalls';
 import type { Simulation } from './Simulation';
 
 type Position = Pick<VehicleUpdate, 'lat' | 'lon' | 'bearing'>;

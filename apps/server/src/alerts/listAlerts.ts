@@ -1,6 +1,6 @@
 import type { Alert } from '@departure-tracker/domain';
 
-import { memoizeByObject } from '../cache/memoizeByObject';
+import { memoizeByObject } from '../collections/memoizeByObject';
 import type { AlertSelector, AlertUpdate } from '../feeds/FeedUpdate';
 import type { RealtimeSnapshot } from '../realtime/RealtimeSnapshot';
 import { formatInstant } from '../time/formatInstant';

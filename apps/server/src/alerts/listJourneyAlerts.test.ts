@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { createAlert, createState } from '../../test/factories/createSnapshot';
-import { MONDAY, toInstant, TUESDAY } from '../../test/transit/torontoTime';
+import { MONDAY, toInstant, TUESDAY } from '../../test/support/torontoTime';
 import { getReferencedJourney } from '../journeys/getReferencedJourney';
 import { listJourneyAlerts } from './listJourneyAlerts';
 

@@ -14,7 +14,7 @@ import {
   toInstant,
   TUESDAY,
   WEDNESDAY,
-} from '../../test/transit/torontoTime';
+} from '../../test/support/torontoTime';
 import { buildBoardResponse } from './buildBoardResponse';
 
 const TRAIN = { id: 'train', lineId: 'LW', stops: 'OA 08:00, CL 08:08, UN 08:30' };

@@ -8,8 +8,8 @@ import {
 } from '@departure-tracker/domain';
 
 import { listAlerts } from '../alerts/listAlerts';
-import { getStationId } from '../network/getStationId';
-import { buildLiveResponse } from '../runs/buildLiveResponse';
+import { buildLiveResponse } from '../transit/buildLiveResponse';
+import { getStationId } from '../transit/getStationId';
 import type { TransitState } from '../transit/TransitState';
 import { buildBoardRow } from './buildBoardRow';
 import { type BoardFilter, listBoardCalls } from './listBoardCalls';

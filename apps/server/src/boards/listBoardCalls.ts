@@ -3,7 +3,7 @@ import { type BoardKind, HOUR_MS, MINUTE_MS, type Mode } from '@departure-tracke
 import { getMaxDelayMs } from '../runs/getMaxDelayMs';
 import { type LiveCall, resolveLiveCall } from '../runs/resolveLiveCall';
 import { resolveLiveRun } from '../runs/resolveLiveRun';
-import { listScheduledCalls } from '../runs/scheduledCalls';
+import { listScheduledCalls } from '../timetable/scheduledCalls';
 import type { TransitState } from '../transit/TransitState';
 
 const DEPARTURE_RETENTION_MS = MINUTE_MS;

@@ -6,7 +6,6 @@ import {
   createSkippedStop,
   createState,
 } from '../../test/factories/createSnapshot';
-import { formatTripNumbers } from '../../test/transit/formatTripNumbers';
 import {
   FRIDAY,
   MONDAY,
@@ -14,7 +13,8 @@ import {
   SATURDAY,
   toInstant,
   TUESDAY,
-} from '../../test/transit/torontoTime';
+} from '../../test/support/torontoTime';
+import { formatTripNumbers } from '../../test/transit/formatTripNumbers';
 import { buildNextRun } from './buildNextRun';
 
 const TRIP = { id: '1000', lineId: 'LW', stops: 'OA 08:00, UN 08:30' };

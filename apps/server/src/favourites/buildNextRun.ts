@@ -3,7 +3,7 @@ import type { Favourite, NextRun } from '@departure-tracker/domain';
 import { buildJourney } from '../journeys/buildJourney';
 import { type LiveJourney, resolveLiveJourney } from '../journeys/resolveLiveJourney';
 import { formatInstant } from '../time/formatInstant';
-import { getToday } from '../time/localDays';
+import { getToday } from '../transit/localDays';
 import type { TransitState } from '../transit/TransitState';
 import { findAlternativeJourney } from './findAlternativeJourney';
 import { findCatchableJourney } from './findCatchableJourney';

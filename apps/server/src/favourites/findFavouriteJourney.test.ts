@@ -1,6 +1,6 @@
 import { createFavourite } from '../../test/factories/createFavourite';
 import { createSchedule } from '../../test/factories/createSchedule';
-import { MONDAY } from '../../test/transit/torontoTime';
+import { MONDAY } from '../../test/support/torontoTime';
 import { findFavouriteJourney } from './findFavouriteJourney';
 
 function createTrip(id, departureTime, lineId = 'LW') {

@@ -5,9 +5,9 @@ import {
   getDayOfWeek,
 } from '@departure-tracker/domain';
 
-import { ScheduleCache } from '../cache/ScheduleCache';
 import type { ScheduledJourney } from '../journeys/ScheduledJourney';
 import type { Schedule } from '../timetable/Schedule';
+import { ScheduleCache } from '../timetable/ScheduleCache';
 import { findClosestJourney } from './findClosestJourney';
 import { findFavouriteJourney } from './findFavouriteJourney';
 

@@ -1,5 +1,5 @@
 import { createSchedule } from '../../test/factories/createSchedule';
-import { MONDAY, TUESDAY } from '../../test/transit/torontoTime';
+import { MONDAY, TUESDAY } from '../../test/support/torontoTime';
 import { getReferencedJourney } from '../journeys/getReferencedJourney';
 import { getFavouritePreset } from './getFavouritePreset';
 

@@ -6,10 +6,10 @@ import {
   getDayOfWeek,
 } from '@departure-tracker/domain';
 
-import { ScheduleCache } from '../cache/ScheduleCache';
 import { getStationPair } from '../journeys/getStationPair';
 import type { ScheduledJourney, ScheduledLeg } from '../journeys/ScheduledJourney';
 import type { Schedule } from '../timetable/Schedule';
+import { ScheduleCache } from '../timetable/ScheduleCache';
 import { findFavouriteJourney } from './findFavouriteJourney';
 import { getDepartureSeconds, getShiftMin } from './getShiftMin';
 

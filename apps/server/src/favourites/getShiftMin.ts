@@ -1,7 +1,7 @@
 import { parseServiceTime } from '@departure-tracker/domain';
 
 import type { ScheduledJourney } from '../journeys/ScheduledJourney';
-import { getCall } from '../runs/scheduledCalls';
+import { getCall } from '../timetable/scheduledCalls';
 
 /** Returns the scheduled departure in seconds from the start of the journey's service date. */
 export function getDepartureSeconds({ legs }: ScheduledJourney): number {

@@ -5,7 +5,7 @@ import {
 } from '@departure-tracker/domain';
 
 import type { HttpServer } from '../http/HttpServer';
-import { buildLiveResponse } from '../runs/buildLiveResponse';
+import { buildLiveResponse } from '../transit/buildLiveResponse';
 import type { TransitStore } from '../transit/TransitStore';
 import { buildNextRun } from './buildNextRun';
 

@@ -1,9 +1,9 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { createAlert, createDelay } from '../../test/factories/createSnapshot';
 import { FakeFeedSource } from '../../test/fakes/FakeFeedSource';
-import { toInstant } from '../../test/transit/torontoTime';
 import { createTestLogger } from '../../test/support/createTestLogger';
 import { FakeClock } from '../../test/support/FakeClock';
+import { toInstant } from '../../test/support/torontoTime';
 import { getStaleSinceMs } from '../realtime/getStaleSinceMs';
 import { TransitStore } from '../transit/TransitStore';
 import { createFeedTasks } from './createFeedTasks';

@@ -4,7 +4,7 @@ import {
   modeSchema,
 } from '@departure-tracker/domain';
 
-import { buildLiveResponse } from '../runs/buildLiveResponse';
+import { buildLiveResponse } from '../transit/buildLiveResponse';
 import type { TransitState } from '../transit/TransitState';
 import { buildJourney } from './buildJourney';
 import { dominates } from './dominates';

@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { createCancellation, createDelay, createState } from '../../test/factories/createSnapshot';
-import { MONDAY, toInstant } from '../../test/transit/torontoTime';
+import { MONDAY, toInstant } from '../../test/support/torontoTime';
 import { buildJourney } from './buildJourney';
 import { getReferencedJourney } from './getReferencedJourney';
 import { resolveLiveJourney } from './resolveLiveJourney';

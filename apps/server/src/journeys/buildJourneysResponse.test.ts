@@ -5,8 +5,8 @@ import {
   createSkippedStop,
   createState,
 } from '../../test/factories/createSnapshot';
+import { MONDAY, toInstant, TUESDAY } from '../../test/support/torontoTime';
 import { formatTripNumbers } from '../../test/transit/formatTripNumbers';
-import { MONDAY, toInstant, TUESDAY } from '../../test/transit/torontoTime';
 import { buildJourneysResponse } from './buildJourneysResponse';
 
 const WEST = { id: 'west', lineId: 'LW', stops: 'OA 08:00, CL 08:08, UN 08:30' };

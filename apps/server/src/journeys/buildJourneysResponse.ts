@@ -1,8 +1,8 @@
 import type { JourneysQuery, JourneysResponse } from '@departure-tracker/domain';
 
-import { buildLiveResponse } from '../runs/buildLiveResponse';
 import { getMaxDelayMs } from '../runs/getMaxDelayMs';
 import { getEarliestDepartureMs } from '../runs/resolveLiveCall';
+import { buildLiveResponse } from '../transit/buildLiveResponse';
 import type { TransitState } from '../transit/TransitState';
 import { buildJourney } from './buildJourney';
 import type { JourneySearch } from './buildJourneyIndex';

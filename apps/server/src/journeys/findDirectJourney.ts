@@ -1,6 +1,6 @@
-import { memoizeByObject } from '../cache/memoizeByObject';
-import { getScheduledArrivalMs, getScheduledDepartureMs } from '../runs/scheduledCalls';
+import { memoizeByObject } from '../collections/memoizeByObject';
 import type { ScheduledRun } from '../timetable/Schedule';
+import { getScheduledArrivalMs, getScheduledDepartureMs } from '../timetable/scheduledCalls';
 import type { StopPattern } from '../timetable/Timetable';
 import type { ScheduledJourney, ScheduledLeg } from './ScheduledJourney';
 

@@ -1,5 +1,5 @@
 import { createSchedule } from '../../test/factories/createSchedule';
-import { MONDAY, TUESDAY } from '../../test/transit/torontoTime';
+import { MONDAY, TUESDAY } from '../../test/support/torontoTime';
 import { findReferencedJourney } from './findReferencedJourney';
 import { getReferencedJourney } from './getReferencedJourney';
 import { getStationPair } from './getStationPair';

@@ -1,8 +1,8 @@
 import type { CalendarDate, JourneyReference } from '@departure-tracker/domain';
 
 import { HttpError } from '../http/HttpError';
-import { getStationId } from '../network/getStationId';
 import type { Schedule, ScheduledRun } from '../timetable/Schedule';
+import { getStationId } from '../transit/getStationId';
 import { findDirectJourney } from './findDirectJourney';
 import { joinAtHub } from './joinAtHub';
 import type { ScheduledJourney } from './ScheduledJourney';

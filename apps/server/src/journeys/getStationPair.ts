@@ -1,4 +1,4 @@
-import { getCall } from '../runs/scheduledCalls';
+import { getCall } from '../timetable/scheduledCalls';
 import type { ScheduledJourney, StationPair } from './ScheduledJourney';
 
 export function getStationPair({ legs }: ScheduledJourney): StationPair {

@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@departure-tracker/domain';
 
-import { ScheduleCache } from '../cache/ScheduleCache';
 import { sliceByTime } from '../time/sliceByTime';
 import type { TimeRange } from '../time/TimeRange';
 import type { Schedule } from '../timetable/Schedule';
+import { ScheduleCache } from '../timetable/ScheduleCache';
 import { buildJourneyIndex, type IndexedJourney, type JourneySearch } from './buildJourneyIndex';
 
 /** Journeys are indexed once per partition of time. Unlike service days, these never overlap. */

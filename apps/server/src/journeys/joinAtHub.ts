@@ -1,6 +1,6 @@
 import { type Line, MINUTE_MS } from '@departure-tracker/domain';
 
-import { getLastCallIndex } from '../runs/scheduledCalls';
+import { getLastCallIndex } from '../timetable/scheduledCalls';
 import type { ScheduledJourney, ScheduledLeg } from './ScheduledJourney';
 
 /** Both limits are inclusive. The minimum does not apply when the same vehicle continues. */

@@ -1,7 +1,7 @@
-import { listScheduledCalls } from '../runs/scheduledCalls';
 import { sliceByTime } from '../time/sliceByTime';
 import type { TimeRange } from '../time/TimeRange';
 import type { Schedule } from '../timetable/Schedule';
+import { listScheduledCalls } from '../timetable/scheduledCalls';
 import { findDirectJourney } from './findDirectJourney';
 import { isCorridorPair, joinAtHub, MAX_TRANSFER_MS } from './joinAtHub';
 import type { ScheduledJourney, StationPair } from './ScheduledJourney';

@@ -7,9 +7,9 @@ import {
 } from '@departure-tracker/domain';
 
 import { HttpError } from '../http/HttpError';
-import { getStationId } from '../network/getStationId';
-import { getDayRange, getLocalTimeMs, getToday } from '../time/localDays';
 import type { TimeRange } from '../time/TimeRange';
+import { getStationId } from '../transit/getStationId';
+import { getDayRange, getLocalTimeMs, getToday } from '../transit/localDays';
 import type { TransitState } from '../transit/TransitState';
 import type { StationPair } from './ScheduledJourney';
 

@@ -1,5 +1,5 @@
 import type { RealtimeSnapshot, RunPrediction } from '../realtime/RealtimeSnapshot';
-import { findRunByKey } from '../realtime/runMatching';
+import { findRunByKey } from '../timetable/runMatching';
 import type { ScheduledRun } from '../timetable/Schedule';
 import type { TransitState } from '../transit/TransitState';
 import { createScheduledArrival } from './createScheduledArrival';

@@ -9,7 +9,7 @@ import type { Database } from '../database/Database';
 import { HttpError } from '../http/HttpError';
 import type { HttpServer } from '../http/HttpServer';
 import { getReferencedJourney } from '../journeys/getReferencedJourney';
-import { getStationId } from '../network/getStationId';
+import { getStationId } from '../transit/getStationId';
 import type { TransitStore } from '../transit/TransitStore';
 import { createScheduledArrival } from './createScheduledArrival';
 import { getPunctuality } from './getPunctuality';

@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { createCancellation, createDelay, createState } from '../../test/factories/createSnapshot';
-import { toInstant } from '../../test/transit/torontoTime';
+import { toInstant } from '../../test/support/torontoTime';
 import { alignSnapshot } from './alignSnapshot';
 
 const TRIP = { id: '1000', lineId: 'LW', stops: 'OA 08:00, UN 08:30' };

@@ -1,9 +1,9 @@
+import { getRunEndMs } from '../timetable/getRunEndMs';
+import { findRunByKey } from '../timetable/runMatching';
 import type { Schedule, ScheduledRun } from '../timetable/Schedule';
-import { getRunEndMs } from './getRunEndMs';
 import { getRunSignature } from './getRunSignature';
 import { NO_PREDICTION } from './mergeCallPrediction';
 import type { RealtimeSnapshot, RunPrediction } from './RealtimeSnapshot';
-import { findRunByKey } from './runMatching';
 
 /**
  * Fits a snapshot to a schedule other than the one that it was built on. Delays are relative to

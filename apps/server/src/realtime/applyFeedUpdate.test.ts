@@ -8,7 +8,7 @@ import {
   createFeedUpdate,
   createState,
 } from '../../test/factories/createSnapshot';
-import { toInstant } from '../../test/transit/torontoTime';
+import { toInstant } from '../../test/support/torontoTime';
 import { applyFeedUpdate } from './applyFeedUpdate';
 import { getStaleSinceMs } from './getStaleSinceMs';
 

@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { createTripUpdate } from '../../test/factories/createSnapshot';
-import { toInstant } from '../../test/transit/torontoTime';
+import { toInstant } from '../../test/support/torontoTime';
 import { listCallReports } from './listCallReports';
 
 const THREE_STOPS = 'OA 08:00 #1, CL 08:10 #8, UN 08:30 #14';

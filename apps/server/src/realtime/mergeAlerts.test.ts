@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { advanceState, createAlert, createState } from '../../test/factories/createSnapshot';
-import { toInstant } from '../../test/transit/torontoTime';
+import { toInstant } from '../../test/support/torontoTime';
 
 /** Applies each list of alerts as one response, and returns the resulting alerts. */
 async function replayResponses(...responses) {

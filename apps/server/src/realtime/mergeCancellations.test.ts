@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { advanceState, createState } from '../../test/factories/createSnapshot';
-import { toInstant } from '../../test/transit/torontoTime';
+import { toInstant } from '../../test/support/torontoTime';
 
 let schedule;
 

@@ -6,12 +6,12 @@ import {
 } from '@departure-tracker/domain';
 
 import type { CancellationUpdate, FeedBatch } from '../feeds/FeedUpdate';
+import { getRunEndMs } from '../timetable/getRunEndMs';
+import { findRunByKey, findRunByTripNumber } from '../timetable/runMatching';
 import type { Schedule, ScheduledRun } from '../timetable/Schedule';
 import type { TransitState } from '../transit/TransitState';
-import { getRunEndMs } from './getRunEndMs';
 import { isRunRetained } from './isRunRetained';
 import type { RunCancellation } from './RealtimeSnapshot';
-import { findRunByKey, findRunByTripNumber } from './runMatching';
 import type { SnapshotChange } from './SnapshotChange';
 
 /** The local time at which the undated list starts to describe the next service date. */

@@ -1,9 +1,9 @@
 import type { PlatformUpdate } from '../feeds/FeedUpdate';
+import { getRunEndMs } from '../timetable/getRunEndMs';
+import { findRunByKey, findRunByTripNumber } from '../timetable/runMatching';
 import type { TransitState } from '../transit/TransitState';
-import { getRunEndMs } from './getRunEndMs';
 import { isRunRetained } from './isRunRetained';
 import type { PlatformAssignment } from './RealtimeSnapshot';
-import { findRunByKey, findRunByTripNumber } from './runMatching';
 import type { SnapshotChange } from './SnapshotChange';
 
 /** Applies one station's departure list. A run that has left the list keeps its platform. */

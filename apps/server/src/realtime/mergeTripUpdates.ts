@@ -1,13 +1,13 @@
 import type { FeedBatch, TripUpdate } from '../feeds/FeedUpdate';
+import { getRunEndMs } from '../timetable/getRunEndMs';
+import { findRunByDescriptor, findRunByKey } from '../timetable/runMatching';
 import type { ScheduledRun } from '../timetable/Schedule';
 import type { TransitState } from '../transit/TransitState';
-import { getRunEndMs } from './getRunEndMs';
 import { getRunSignature } from './getRunSignature';
 import { isRunRetained } from './isRunRetained';
 import { type CallReport, listCallReports } from './listCallReports';
 import { mergeCallPrediction, NO_PREDICTION, type ResponseTimes } from './mergeCallPrediction';
 import type { CallPrediction, RunPrediction } from './RealtimeSnapshot';
-import { findRunByDescriptor, findRunByKey } from './runMatching';
 import type { SnapshotChange } from './SnapshotChange';
 
 /** A larger deviation from the timetable means a wrong date or unit. */

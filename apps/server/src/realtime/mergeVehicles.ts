@@ -1,6 +1,6 @@
 import type { VehicleUpdate } from '../feeds/FeedUpdate';
+import { findRunByDescriptor } from '../timetable/runMatching';
 import type { TransitState } from '../transit/TransitState';
-import { findRunByDescriptor } from './runMatching';
 import type { SnapshotChange } from './SnapshotChange';
 
 export function mergeVehicles(

@@ -1,8 +1,12 @@
 import type { StopTime } from '@departure-tracker/domain';
 
 import { formatInstant } from '../time/formatInstant';
+import {
+  getLastCallIndex,
+  getScheduledArrivalMs,
+  getScheduledDepartureMs,
+} from '../timetable/scheduledCalls';
 import type { LiveCall } from './resolveLiveCall';
-import { getLastCallIndex, getScheduledArrivalMs, getScheduledDepartureMs } from './scheduledCalls';
 
 export function buildStopTime(liveCall: LiveCall): StopTime {
   const { liveRun, callIndex, call } = liveCall;

@@ -8,7 +8,7 @@ import {
   createTripUpdate,
   failFeed,
 } from '../../test/factories/createSnapshot';
-import { MONDAY, toInstant, TUESDAY } from '../../test/transit/torontoTime';
+import { MONDAY, toInstant, TUESDAY } from '../../test/support/torontoTime';
 import { buildTripRun } from './buildTripRun';
 
 const TRIP = { id: '1000', lineId: 'LW', stops: 'UN 08:00, CL 08:20-08:22, OA 08:30' };

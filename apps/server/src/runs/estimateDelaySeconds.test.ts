@@ -1,6 +1,6 @@
 import { createSchedule } from '../../test/factories/createSchedule';
 import { createDelay, createState, createTripUpdate } from '../../test/factories/createSnapshot';
-import { MONDAY, toInstant } from '../../test/transit/torontoTime';
+import { MONDAY, toInstant } from '../../test/support/torontoTime';
 import { estimateDelaySeconds } from './estimateDelaySeconds';
 
 let schedule;

@@ -2,13 +2,13 @@ import { SECOND_MS } from '@departure-tracker/domain';
 
 import type { RealtimeSnapshot } from '../realtime/RealtimeSnapshot';
 import type { ScheduledRun } from '../timetable/Schedule';
-import { isRunCancelled } from './isRunCancelled';
 import {
   getCall,
   getLastCallIndex,
   getScheduledArrivalMs,
   getScheduledDepartureMs,
-} from './scheduledCalls';
+} from '../timetable/scheduledCalls';
+import { isRunCancelled } from './isRunCancelled';
 
 function hasPredictedTime(run: ScheduledRun, snapshot: RealtimeSnapshot): boolean {
   const prediction = snapshot.predictionsByRunKey.get(run.key);

@@ -1,11 +1,11 @@
 import { DAY_MS, SECOND_MS } from '@departure-tracker/domain';
 
-import { memoizeByObject } from '../cache/memoizeByObject';
+import { memoizeByObject } from '../collections/memoizeByObject';
 import { getStaleSinceMs } from '../realtime/getStaleSinceMs';
 import type { RealtimeSnapshot, RunPrediction } from '../realtime/RealtimeSnapshot';
 import type { Schedule } from '../timetable/Schedule';
+import { listScheduledCalls } from '../timetable/scheduledCalls';
 import type { TransitState } from '../transit/TransitState';
-import { listScheduledCalls } from './scheduledCalls';
 
 const getMaxPredictedDelayMs = memoizeByObject(
   (predictions: ReadonlyMap<string, RunPrediction>) => {

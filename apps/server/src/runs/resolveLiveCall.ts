@@ -1,9 +1,13 @@
 import { DELAYED_THRESHOLD_MIN, SECOND_MS } from '@departure-tracker/domain';
 
 import type { CallPrediction } from '../realtime/RealtimeSnapshot';
+import {
+  getCall,
+  getScheduledArrivalMs,
+  getScheduledDepartureMs,
+} from '../timetable/scheduledCalls';
 import type { Call } from '../timetable/Timetable';
 import type { LiveRun } from './resolveLiveRun';
-import { getCall, getScheduledArrivalMs, getScheduledDepartureMs } from './scheduledCalls';
 
 /** One call of a live run, in numbers. Queries filter on these, and format only their results. */
 export interface LiveCall {

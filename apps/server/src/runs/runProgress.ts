@@ -1,7 +1,7 @@
+import { getLastCallIndex } from '../timetable/scheduledCalls';
 import { getProgress, type Progress } from './getProgress';
 import { type LiveCall, resolveLiveCall } from './resolveLiveCall';
 import type { LiveRun } from './resolveLiveRun';
-import { getLastCallIndex } from './scheduledCalls';
 
 /** Returns the first call that the run has not left, or its last call. */
 export function getNextCall(liveRun: LiveRun): LiveCall {

@@ -1,4 +1,4 @@
-import { getItem } from '../timetable/getItem';
+import { getItem } from '../collections/getItem';
 import type { TimeRange } from './TimeRange';
 
 /** Returns the items within a range, by binary search. `items` must be ordered by `getTimeMs`. */

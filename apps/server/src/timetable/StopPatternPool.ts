@@ -1,9 +1,9 @@
 import type { Mode, Station } from '@departure-tracker/domain';
 
+import { getItem } from '../collections/getItem';
+import { getOrInsert } from '../collections/getOrInsert';
+import { addToGroup } from '../collections/groupBy';
 import { buildStopPattern } from './buildStopPattern';
-import { getItem } from './getItem';
-import { getOrInsert } from './getOrInsert';
-import { addToGroup } from './groupBy';
 import { GtfsError } from './gtfs/GtfsError';
 import { MAX_PATTERN_STOP_COUNT } from './gtfs/limits';
 import type { GtfsStopTime } from './gtfs/StopTimeTable';

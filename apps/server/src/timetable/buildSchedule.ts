@@ -1,8 +1,8 @@
 import { addDays, type CalendarDate, DAY_MS, HOUR_MS } from '@departure-tracker/domain';
 import { LRUCache } from 'lru-cache';
 
+import { getItem } from '../collections/getItem';
 import { buildServiceDay, type CallListCache } from './buildServiceDay';
-import { getItem } from './getItem';
 import type { Schedule, ServiceDay } from './Schedule';
 import { isDateInRange } from './ServiceCalendar';
 import type { Timetable } from './Timetable';

@@ -3,10 +3,10 @@ import { randomBytes } from 'node:crypto';
 import { type CalendarDate, SECOND_MS } from '@departure-tracker/domain';
 import type { LRUCache } from 'lru-cache';
 
-import { getRunEndMs } from '../realtime/getRunEndMs';
+import { getOrInsert } from '../collections/getOrInsert';
+import { groupBy } from '../collections/groupBy';
 import { getServiceDayStartMs } from '../time/zonedTime';
-import { getOrInsert } from './getOrInsert';
-import { groupBy } from './groupBy';
+import { getRunEndMs } from './getRunEndMs';
 import type { ScheduledCall, ScheduledRun, ServiceDay } from './Schedule';
 import { isServiceActive } from './ServiceCalendar';
 import type { Service, Timetable, Trip } from './Timetable';

@@ -1,7 +1,7 @@
+import { getItem } from '../collections/getItem';
+import { getOrInsert } from '../collections/getOrInsert';
+import { groupBy } from '../collections/groupBy';
 import { describeTrip } from './describeTrip';
-import { getItem } from './getItem';
-import { getOrInsert } from './getOrInsert';
-import { groupBy } from './groupBy';
 import { interpolateBlankTimes } from './gtfs/interpolateBlankTimes';
 import type { GtfsTrip } from './gtfs/readTrips';
 import type { GtfsStopTime, StopTimeTable } from './gtfs/StopTimeTable';

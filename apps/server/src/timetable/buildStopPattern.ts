@@ -3,7 +3,7 @@ import assert from 'node:assert';
 import type { Mode, Station } from '@departure-tracker/domain';
 import { getDistance } from 'geolib';
 
-import { getItem } from './getItem';
+import { getItem } from '../collections/getItem';
 import type { GtfsStopTime } from './gtfs/StopTimeTable';
 import { getBusStopLabel } from './stations/getBusStopLabel';
 import type { Call, StopPattern } from './Timetable';

@@ -10,9 +10,9 @@ import { getFavouritePreset } from '../favourites/getFavouritePreset';
 import { buildJourney } from '../journeys/buildJourney';
 import { getReferencedJourney } from '../journeys/getReferencedJourney';
 import { type LiveJourney, resolveLiveJourney } from '../journeys/resolveLiveJourney';
-import { buildLiveResponse } from '../runs/buildLiveResponse';
 import { buildTripRun } from '../runs/buildTripRun';
 import type { TimeRange } from '../time/TimeRange';
+import { buildLiveResponse } from '../transit/buildLiveResponse';
 import type { TransitState } from '../transit/TransitState';
 import { findVehiclePosition } from '../vehicles/findVehiclePosition';
 

@@ -5,7 +5,7 @@ import {
   createState,
   failFeed,
 } from '../../test/factories/createSnapshot';
-import { toInstant } from '../../test/transit/torontoTime';
+import { toInstant } from '../../test/support/torontoTime';
 import { buildVehiclesResponse } from './buildVehiclesResponse';
 
 let schedule;

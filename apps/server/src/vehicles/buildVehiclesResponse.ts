@@ -1,10 +1,10 @@
 import { SECOND_MS, type VehiclePosition, type VehiclesResponse } from '@departure-tracker/domain';
 
-import { memoizeByObject } from '../cache/memoizeByObject';
-import { ScheduleCache } from '../cache/ScheduleCache';
-import { findRunByKey } from '../realtime/runMatching';
-import { buildLiveResponse } from '../runs/buildLiveResponse';
+import { memoizeByObject } from '../collections/memoizeByObject';
 import { resolveLiveRun } from '../runs/resolveLiveRun';
+import { findRunByKey } from '../timetable/runMatching';
+import { ScheduleCache } from '../timetable/ScheduleCache';
+import { buildLiveResponse } from '../transit/buildLiveResponse';
 import type { TransitState } from '../transit/TransitState';
 import { findVehiclePosition } from './findVehiclePosition';
 

@@ -8,7 +8,7 @@ import { TransitStore } from '../../src/transit/TransitStore';
 import { createSchedule } from '../factories/createSchedule';
 import { createTestLogger } from '../support/createTestLogger';
 import { FakeClock } from '../support/FakeClock';
-import { toInstant } from '../transit/torontoTime';
+import { toInstant } from '../support/torontoTime';
 
 const clock = new FakeClock(toInstant('07:00'));
 let server, store, tasks;

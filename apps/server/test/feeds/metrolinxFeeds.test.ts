@@ -9,7 +9,7 @@ import {
   createUnionDeparture,
   METROLINX_PATHS,
 } from '../factories/metrolinxResponses';
-import { toInstant } from '../transit/torontoTime';
+import { toInstant } from '../support/torontoTime';
 import { useMetrolinxFeeds } from './useMetrolinxFeeds';
 
 const metrolinx = useMetrolinxFeeds();

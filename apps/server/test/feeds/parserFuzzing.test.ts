@@ -17,7 +17,7 @@ import {
   createUnionDeparture,
   METROLINX_PATHS,
 } from '../factories/metrolinxResponses';
-import { toInstant } from '../transit/torontoTime';
+import { toInstant } from '../support/torontoTime';
 import { encodeFeedMessage } from './encodeFeedMessage';
 import { useMetrolinxFeeds } from './useMetrolinxFeeds';
 

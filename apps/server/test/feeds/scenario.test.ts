@@ -5,11 +5,11 @@ import { ScenarioFeedSource } from '../../dev/scenario/ScenarioFeedSource';
 import { applyFeedUpdate } from '../../src/realtime/applyFeedUpdate';
 import { createEmptySnapshot } from '../../src/realtime/createEmptySnapshot';
 import { buildTripRun } from '../../src/runs/buildTripRun';
-import { listScheduledCalls } from '../../src/runs/scheduledCalls';
 import { buildSchedule } from '../../src/timetable/buildSchedule';
 import { parseTimetable } from '../../src/timetable/parseTimetable';
+import { listScheduledCalls } from '../../src/timetable/scheduledCalls';
 import { createSchedule, TEST_REGION } from '../factories/createSchedule';
-import { toInstant } from '../transit/torontoTime';
+import { toInstant } from '../support/torontoTime';
 
 const HOURLY_TIMES = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:10`);
 let sampleSchedule;

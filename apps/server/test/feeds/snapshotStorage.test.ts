@@ -9,7 +9,7 @@ import { advanceState, createAlert, createDelay, createState } from '../factorie
 import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestLogger } from '../support/createTestLogger';
 import { FakeClock } from '../support/FakeClock';
-import { toInstant } from '../transit/torontoTime';
+import { toInstant } from '../support/torontoTime';
 
 let schedule, database, dropDatabase, logger, logLines;
 

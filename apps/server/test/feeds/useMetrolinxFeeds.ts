@@ -2,7 +2,7 @@ import { createMetrolinxFeeds } from '../../src/feeds/metrolinx/createMetrolinxF
 import { createSchedule } from '../factories/createSchedule';
 import { startMetrolinxServer } from '../fakes/startMetrolinxServer';
 import { FakeClock } from '../support/FakeClock';
-import { toInstant } from '../transit/torontoTime';
+import { toInstant } from '../support/torontoTime';
 import { fetchFeed } from './fetchFeed';
 
 export const API_KEY = 'k3y-5ecret';

@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 
-import { COMMUTE_GTFS, getInstant } from '../notifications/commuteTimetable';
+import { COMMUTE_GTFS } from '../notifications/commuteTimetable';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 import { createInstallationClient } from './createInstallationClient';
 import { listRows } from './listRows';
 
@@ -14,7 +15,7 @@ let server;
 let phone;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: getInstant('07:40'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('07:40'), gtfs: COMMUTE_GTFS });
 });
 
 beforeEach(() => {

@@ -1,12 +1,9 @@
 import { createFavourite } from '../factories/createFavourite';
 import { delayTrip } from '../notifications/commuteFeeds';
-import {
-  COMMUTE_GTFS,
-  createArrivalSubscription,
-  getInstant,
-} from '../notifications/commuteTimetable';
+import { COMMUTE_GTFS, createArrivalSubscription } from '../notifications/commuteTimetable';
 import { pollAndDeliver } from '../notifications/pollAndDeliver';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 import { createInstallationClient } from './createInstallationClient';
 import { listRows } from './listRows';
 
@@ -23,7 +20,7 @@ let server;
 let phone;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: getInstant('07:40'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('07:40'), gtfs: COMMUTE_GTFS });
 });
 
 beforeEach(() => {

@@ -4,16 +4,17 @@ import { sql } from 'kysely';
 import { createFavourite } from '../factories/createFavourite';
 import { TEST_REGION } from '../factories/createSchedule';
 import { delayTrip, publishAlerts } from '../notifications/commuteFeeds';
-import { COMMUTE_GTFS, getInstant } from '../notifications/commuteTimetable';
+import { COMMUTE_GTFS } from '../notifications/commuteTimetable';
 import { pollAndDeliver } from '../notifications/pollAndDeliver';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 import { createInstallationClient } from './createInstallationClient';
 
 let server;
 let phone;
 
 beforeEach(async () => {
-  server = await startTestServer({ now: getInstant('05:00'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('05:00'), gtfs: COMMUTE_GTFS });
   phone = createInstallationClient(server.url);
   await phone.putInstallation({ revision: 1, favourites: [createFavourite()] });
 });
@@ -31,7 +32,7 @@ it('lists each push, newest first, with the claim of a guarantee', async () => {
       kind: 'guarantee',
       favouriteId: createFavourite().id,
       serviceDate: '2026-11-09',
-      sentAt: getInstant('08:46'),
+      sentAt: toInstant('08:46'),
       title: 'Oakville to Union Station',
       claimUrl: TEST_REGION.guarantee.claimUrl,
       claimDeadline: '2026-12-09',
@@ -69,7 +70,7 @@ it('omits entries that are older than 30 days', async () => {
 
   const { body } = await phone.fetchNotifications();
 
-  expect(body.notifications).toMatchObject([{ sentAt: getInstant('07:40') }]);
+  expect(body.notifications).toMatchObject([{ sentAt: toInstant('07:40') }]);
 });
 
 it("omits another installation's entries", async () => {
@@ -85,7 +86,7 @@ it("omits another installation's entries", async () => {
 it('lists at most 1,000 entries', async () => {
   await sql`
     insert into notification_history (install_id, service_date, kind, title, body, sent_at)
-    select ${phone.installId}, '2026-11-09', 'disruption', 'Title', 'Body', ${getInstant('05:00')}
+    select ${phone.installId}, '2026-11-09', 'disruption', 'Title', 'Body', ${toInstant('05:00')}
     from generate_series(1, 1001)
   `.execute(server.database);
 

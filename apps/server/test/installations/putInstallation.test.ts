@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFavourite } from '../factories/createFavourite';
-import {
-  COMMUTE_GTFS,
-  createArrivalSubscription,
-  getInstant,
-} from '../notifications/commuteTimetable';
+import { COMMUTE_GTFS, createArrivalSubscription } from '../notifications/commuteTimetable';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 import { createInstallationClient } from './createInstallationClient';
 import { listRows } from './listRows';
 
@@ -14,7 +11,7 @@ let server;
 let phone;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: getInstant('07:40'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('07:40'), gtfs: COMMUTE_GTFS });
 });
 
 beforeEach(() => {

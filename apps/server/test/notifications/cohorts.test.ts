@@ -14,6 +14,7 @@ import { listRows } from '../installations/listRows';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestLogger } from '../support/createTestLogger';
 import { FakeClock } from '../support/FakeClock';
+import { toInstant } from '../support/torontoTime';
 import {
   assignPlatform,
   cancelTrip,
@@ -23,7 +24,7 @@ import {
   publishAlerts,
   skipStop,
 } from './commuteFeeds';
-import { COMMUTE_GTFS, getInstant } from './commuteTimetable';
+import { COMMUTE_GTFS } from './commuteTimetable';
 import { replayFavourite } from './replayPolls';
 
 const RIDER_ARBITRARY = fc.record({
@@ -54,7 +55,7 @@ const FEEDS_ARBITRARY = fc
     fc.constantFrom(
       publishAlerts(),
       publishAlerts({ id: 'A' }),
-      publishAlerts({ id: 'B', end: getInstant('06:45') }),
+      publishAlerts({ id: 'B', end: toInstant('06:45') }),
     ),
     fc.constantFrom(assignPlatform(null), assignPlatform('1'), assignPlatform('2')),
   )
@@ -73,7 +74,7 @@ let returnedRows;
 
 beforeEach(async () => {
   testDatabase = await createTestDatabase();
-  clock = new FakeClock(getInstant('05:00'));
+  clock = new FakeClock(toInstant('05:00'));
   store = new TransitStore(clock);
   store.setSchedule(await createSchedule(COMMUTE_GTFS));
   returnedRows = [];
@@ -111,8 +112,8 @@ async function saveRider({ prefs = {}, favourite = {} } = {}) {
 
 async function evaluatePolls(polls) {
   for (const [time, feeds] of Object.entries(polls)) {
-    clock.setTime(getInstant(time));
-    store.setSnapshot(advanceState(store.getState(), getInstant(time), feeds).snapshot);
+    clock.setTime(toInstant(time));
+    store.setSnapshot(advanceState(store.getState(), toInstant(time), feeds).snapshot);
     await task.runNow();
   }
 }

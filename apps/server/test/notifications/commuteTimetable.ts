@@ -1,4 +1,4 @@
-import { MONDAY, toInstant } from '../transit/torontoTime';
+import { MONDAY, toInstant } from '../support/torontoTime';
 
 /** Train 1000 continues as 9000. From 1002 to 9002 is a change of vehicle in 5 minutes. */
 export const COMMUTE_GTFS = {
@@ -20,18 +20,12 @@ export const COMMUTE_GTFS = {
   ],
 };
 
-/** Converts a Toronto time such as `2026-11-14 07:40`. The date defaults to Monday 9 November. */
-export function getInstant(localTime: string) {
-  const [clockTime, date] = localTime.split(' ').reverse();
-  return toInstant(clockTime, date);
-}
-
 /** Watches Monday's train 1000 from Oakville to Union. */
 export function createArrivalSubscription(overrides = {}) {
   return {
     id: '00000000-0000-4000-8000-0000000000a1',
     journeyReference: { tripId: '1000', serviceDate: MONDAY, originId: 'OA', destId: 'UN' },
-    schedArr: getInstant('08:30'),
+    schedArr: toInstant('08:30'),
     leadMin: 15,
     ...overrides,
   };

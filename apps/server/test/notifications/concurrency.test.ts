@@ -6,15 +6,16 @@ import { createInstallationRequest } from '../factories/createInstallationReques
 import { insertInstallation } from '../factories/insertInstallation';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 import { waitUntil } from '../support/waitUntil';
 import { assignPlatform, cancelTrip, delayTrip, NO_DISRUPTION } from './commuteFeeds';
-import { COMMUTE_GTFS, getInstant } from './commuteTimetable';
+import { COMMUTE_GTFS } from './commuteTimetable';
 import { pollAndDeliver } from './pollAndDeliver';
 
 let server;
 
 beforeEach(async () => {
-  server = await startTestServer({ now: getInstant('07:39'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('07:39'), gtfs: COMMUTE_GTFS });
 });
 
 afterEach(() => server.stop());
@@ -33,7 +34,7 @@ describe('two servers on one database', () => {
 
   beforeEach(async () => {
     otherServer = await startTestServer({
-      now: getInstant('07:39'),
+      now: toInstant('07:39'),
       gtfs: COMMUTE_GTFS,
       databaseUrl: server.databaseProxy.url,
     });
@@ -70,7 +71,7 @@ describe('two servers on one database', () => {
 
   it('push no reversal from the one that has not polled the cancellation', async () => {
     await pollAndDeliver(otherServer, '07:39:50', NO_DISRUPTION);
-    otherServer.clock.setTime(getInstant('07:40'));
+    otherServer.clock.setTime(toInstant('07:40'));
     await registerRider('token-1');
     await pollAndDeliver(server, '07:40', cancelTrip());
 
@@ -81,7 +82,7 @@ describe('two servers on one database', () => {
 
   it('push no old platform from the one that has not polled the change', async () => {
     await pollAndDeliver(otherServer, '07:39:50', assignPlatform('1'));
-    otherServer.clock.setTime(getInstant('07:40'));
+    otherServer.clock.setTime(toInstant('07:40'));
     await pollAndDeliver(server, '07:40', assignPlatform('2'));
     await registerRider('token-1', createFavourite({ platformChangeOn: true }));
     await server.deliverNotifications();

@@ -1,20 +1,16 @@
 import { createFavourite } from '../factories/createFavourite';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 import { cancelTrip, delayTrip, LINE_ALERT, publishAlerts } from './commuteFeeds';
-import {
-  COMMUTE_GTFS,
-  createArrivalSubscription,
-  getInstant,
-  selectTrip,
-} from './commuteTimetable';
+import { COMMUTE_GTFS, createArrivalSubscription, selectTrip } from './commuteTimetable';
 import { pollAndDeliver } from './pollAndDeliver';
 
 let server;
 let phone;
 
 beforeEach(async () => {
-  server = await startTestServer({ now: getInstant('05:00'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('05:00'), gtfs: COMMUTE_GTFS });
   phone = createInstallationClient(server.url);
 });
 
@@ -54,7 +50,7 @@ it('addresses a push and references both legs of its journey', async () => {
         onwardServiceDate: '2026-11-09',
       },
       collapseId: expect.stringMatching(/^[\w-]{1,64}$/),
-      expiresAtMs: Date.parse(getInstant('09:30')),
+      expiresAtMs: Date.parse(toInstant('09:30')),
     },
   ]);
 });
@@ -122,6 +118,6 @@ it('delivers a push that is due at the scheduled arrival', async () => {
   await pollAndDeliver(server, '08:30', LINE_ALERT);
 
   expect(server.pushSender.messages).toMatchObject([
-    { expiresAtMs: Date.parse(getInstant('08:31')) },
+    { expiresAtMs: Date.parse(toInstant('08:31')) },
   ]);
 });

@@ -9,7 +9,8 @@ import { createEmptySnapshot } from '../../src/realtime/createEmptySnapshot';
 import { createFavourite } from '../factories/createFavourite';
 import { createSchedule, TEST_REGION } from '../factories/createSchedule';
 import { advanceState, failFeed } from '../factories/createSnapshot';
-import { COMMUTE_GTFS, createArrivalSubscription, getInstant } from './commuteTimetable';
+import { toInstant } from '../support/torontoTime';
+import { COMMUTE_GTFS, createArrivalSubscription } from './commuteTimetable';
 
 const PREFS = { notificationsOn: true, guaranteeAlertsOn: true, leadMin: 90 };
 
@@ -19,15 +20,15 @@ export function createRider(overrides = {}) {
 
 /**
  * Runs the rules, without a database, after each poll, and returns every notification with its
- * `time`. `polls` maps a time for `getInstant` to feed contents, where `failedFeed` names a feed
+ * `time`. `polls` maps a time for `toInstant` to feed contents, where `failedFeed` names a feed
  * whose poll then fails.
  */
 function replayPolls(polls, { schedule, journey, recipient, listNotifications, guarantee }) {
   let state = { schedule, snapshot: createEmptySnapshot(0) };
   let sentEntries = [];
   return Object.entries(polls).flatMap(([time, { failedFeed, ...feeds }]) => {
-    state = advanceState(state, getInstant(time), feeds);
-    state = failedFeed ? failFeed(state, getInstant(time), failedFeed) : state;
+    state = advanceState(state, toInstant(time), feeds);
+    state = failedFeed ? failFeed(state, toInstant(time), failedFeed) : state;
     const context = createRuleContext(state, guarantee);
     const liveJourney = resolveLiveJourney(journey, context.state);
     const notifications = listNotifications(liveJourney, { ...recipient, sentEntries }, context);

@@ -5,14 +5,15 @@ import { saveObservedArrivals } from '../../src/punctuality/saveObservedArrivals
 import { createSchedule } from '../factories/createSchedule';
 import { createDelay, createState } from '../factories/createSnapshot';
 import { delayTrip, NO_DISRUPTION } from '../notifications/commuteFeeds';
-import { COMMUTE_GTFS, getInstant } from '../notifications/commuteTimetable';
+import { COMMUTE_GTFS } from '../notifications/commuteTimetable';
 import { pollAndDeliver } from '../notifications/pollAndDeliver';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 
 let server;
 
 beforeEach(async () => {
-  server = await startTestServer({ now: getInstant('05:00'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('05:00'), gtfs: COMMUTE_GTFS });
 });
 
 afterEach(() => server.stop());
@@ -155,7 +156,7 @@ describe('recording', () => {
 it('shows 20 runs after the development seed', async () => {
   await seedObservedArrivals(
     server.database,
-    createState(await createSchedule(COMMUTE_GTFS), getInstant('05:00')),
+    createState(await createSchedule(COMMUTE_GTFS), toInstant('05:00')),
   );
 
   const { punctuality } = await fetchPunctuality();

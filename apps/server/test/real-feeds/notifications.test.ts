@@ -2,16 +2,17 @@ import { createFavourite } from '../factories/createFavourite';
 import { FakeFeedSource } from '../fakes/FakeFeedSource';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { publishAlerts } from '../notifications/commuteFeeds';
-import { getInstant, selectTrip } from '../notifications/commuteTimetable';
+import { selectTrip } from '../notifications/commuteTimetable';
 import { pollAndDeliver } from '../notifications/pollAndDeliver';
 import { FakeClock } from '../support/FakeClock';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 import { readFeedFile } from './readFeedFile';
 
 let server;
 
 beforeAll(async () => {
-  const clock = new FakeClock(getInstant('2026-11-07 12:00'));
+  const clock = new FakeClock(toInstant('2026-11-07 12:00'));
   const feedSource = new FakeFeedSource(readFeedFile('gtfs/GO-GTFS-20261104.zip'), clock);
   const testServer = await startTestServer({ gtfs: { trips: [] }, clock, feedSource });
   server = { ...testServer, clock, feedSource };

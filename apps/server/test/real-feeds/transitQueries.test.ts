@@ -9,8 +9,8 @@ import { parseTimetable } from '../../src/timetable/parseTimetable';
 import { createFavourite } from '../factories/createFavourite';
 import { TEST_REGION } from '../factories/createSchedule';
 import { createState } from '../factories/createSnapshot';
+import { toClockTime, toInstant } from '../support/torontoTime';
 import { formatTripNumbers } from '../transit/formatTripNumbers';
-import { toClockTime, toInstant } from '../transit/torontoTime';
 import { readFeedFile } from './readFeedFile';
 
 const IMPORT_TIMEOUT_MS = 300_000;

@@ -2,6 +2,7 @@ import { formatServiceTime, getAlightingStop, getBoardingStop } from '@departure
 import fc from 'fast-check';
 
 import { buildBoardResponse } from '../../src/boards/buildBoardResponse';
+import { TUESDAY } from '../support/torontoTime';
 import { listExpectedJourneys, listExpectedRows } from './bruteForce';
 import { listAllPages } from './listAllPages';
 import {
@@ -10,7 +11,6 @@ import {
   STATION_IDS,
   toMinutes,
 } from './scenarioArbitrary';
-import { TUESDAY } from './torontoTime';
 
 const PROPERTY_OPTIONS = { seed: 20261109, numRuns: 150 };
 

@@ -1,9 +1,9 @@
 import { buildJourneysResponse } from '../../src/journeys/buildJourneysResponse';
 import { createSchedule } from '../factories/createSchedule';
 import { createState } from '../factories/createSnapshot';
+import { MONDAY, NEXT_MONDAY, SATURDAY, toInstant } from '../support/torontoTime';
 import { formatTripNumbers } from './formatTripNumbers';
 import { listAllPages } from './listAllPages';
-import { MONDAY, NEXT_MONDAY, SATURDAY, toInstant } from './torontoTime';
 
 const QUERY = { originId: 'OA', destId: 'UN' };
 const TRIP = { id: '1000', lineId: 'LW', stops: 'OA 08:00, UN 08:30' };

@@ -17,7 +17,7 @@ import { createSchedule, TEST_REGION } from '../factories/createSchedule';
 import { createAlert, createDelay, createState } from '../factories/createSnapshot';
 import { createTestLogger } from '../support/createTestLogger';
 import { FakeClock } from '../support/FakeClock';
-import { MONDAY, toInstant } from './torontoTime';
+import { MONDAY, toInstant } from '../support/torontoTime';
 
 const NOW = toInstant('07:55');
 const TRIPS = [

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { createSchedule } from '../factories/createSchedule';
 import { createDelay, createState } from '../factories/createSnapshot';
-import { MONDAY, toInstant, TUESDAY } from './torontoTime';
+import { MONDAY, toInstant, TUESDAY } from '../support/torontoTime';
 
 // A scenario is a two-day timetable with live data. Its trips cluster around the midnight between
 // the two days, where service dates overlap. Its times are minutes from the start of Monday.

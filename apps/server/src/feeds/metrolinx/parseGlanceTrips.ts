@@ -1,7 +1,7 @@
 import { coordinatesSchema, idSchema } from '@departure-tracker/domain';
 import { z } from 'zod';
 
-import { findRunByTripNumber } from '../../realtime/runMatching';
+import { findRunByTripNumber } from '../../timetable/runMatching';
 import type { Schedule } from '../../timetable/Schedule';
 import type { FeedBatch, VehicleUpdate } from '../FeedUpdate';
 import { parseEntities, type RawBatch } from '../parseEntities';

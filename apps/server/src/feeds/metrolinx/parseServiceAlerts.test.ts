@@ -1,6 +1,6 @@
 import { createSchedule } from '../../../test/factories/createSchedule';
 import { createServiceAlert } from '../../../test/factories/metrolinxResponses';
-import { toInstant } from '../../../test/transit/torontoTime';
+import { toInstant } from '../../../test/support/torontoTime';
 import { parseServiceAlerts } from './parseServiceAlerts';
 
 let schedule;

@@ -1,8 +1,8 @@
 import { type Alert, DAY_MS, idSchema, type Line } from '@departure-tracker/domain';
 import { z } from 'zod';
 
-import { findRunByTripNumber } from '../../realtime/runMatching';
 import { parseLocalDateTime } from '../../time/zonedTime';
+import { findRunByTripNumber } from '../../timetable/runMatching';
 import type { Schedule } from '../../timetable/Schedule';
 import { alertTextSchema } from '../alertTextSchema';
 import type { AlertSelector, AlertUpdate, FeedBatch } from '../FeedUpdate';

@@ -2,8 +2,9 @@ import { createFavourite } from '../../../test/factories/createFavourite';
 import { createSchedule, TEST_REGION } from '../../../test/factories/createSchedule';
 import { createState } from '../../../test/factories/createSnapshot';
 import { assignPlatform, delayTrip, NO_DISRUPTION } from '../../../test/notifications/commuteFeeds';
-import { COMMUTE_GTFS, getInstant } from '../../../test/notifications/commuteTimetable';
+import { COMMUTE_GTFS } from '../../../test/notifications/commuteTimetable';
 import { createRider } from '../../../test/notifications/replayPolls';
+import { toInstant } from '../../../test/support/torontoTime';
 import { findFavouriteJourney } from '../../favourites/findFavouriteJourney';
 import { createRuleContext } from '../rules/RuleContext';
 import { FavouriteRun } from './FavouriteRun';
@@ -23,7 +24,7 @@ beforeEach(async () => {
 });
 
 function findDueSelection(localTime, feeds) {
-  const state = createState(schedule, getInstant(localTime), feeds);
+  const state = createState(schedule, toInstant(localTime), feeds);
   return run.findDueSelection(createRuleContext(state, TEST_REGION.guarantee));
 }
 

@@ -1,6 +1,6 @@
 import { getDayOfWeek } from '@departure-tracker/domain';
 
-import { memoizeByObject } from '../../cache/memoizeByObject';
+import { memoizeByObject } from '../../collections/memoizeByObject';
 import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
 import type { ScheduledRun } from '../../timetable/Schedule';
 import type { Rider } from './Recipient';

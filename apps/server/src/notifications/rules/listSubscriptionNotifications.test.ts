@@ -4,8 +4,8 @@ import {
   LINE_ALERT,
   publishAlerts,
 } from '../../../test/notifications/commuteFeeds';
-import { getInstant } from '../../../test/notifications/commuteTimetable';
 import { replaySubscription } from '../../../test/notifications/replayPolls';
+import { toInstant } from '../../../test/support/torontoTime';
 
 it('pushes a cancellation without an alternative or a guarantee', async () => {
   const polls = { '07:40': cancelTrip() };
@@ -35,7 +35,7 @@ it('pushes a delay after the scheduled arrival', async () => {
 it('pushes an alert that starts while the late run is under way', async () => {
   const polls = {
     '08:35': delayTrip(30),
-    '08:40': { ...delayTrip(30), ...publishAlerts({ start: getInstant('08:40') }) },
+    '08:40': { ...delayTrip(30), ...publishAlerts({ start: toInstant('08:40') }) },
   };
 
   const notifications = await replaySubscription(polls);

@@ -1,4 +1,4 @@
-import { getItem } from '../getItem';
+import { getItem } from '../../collections/getItem';
 import type { GtfsStop } from './readStops';
 
 /** Stands for a blank time, since a typed array cannot hold null. */

@@ -1,4 +1,4 @@
-import { getItem } from '../getItem';
+import { getItem } from '../../collections/getItem';
 import { BLANK_TIME, type GtfsStopTime } from './StopTimeTable';
 
 /** Spaces stops without a time evenly between the timed stops around them. Mutates `stopTimes`. */

@@ -1,7 +1,7 @@
 import { calendarDateSchema } from '@departure-tracker/domain';
 import { z } from 'zod';
 
-import { getOrInsert } from '../getOrInsert';
+import { getOrInsert } from '../../collections/getOrInsert';
 import type { ServiceCalendar } from '../ServiceCalendar';
 import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsRow } from './GtfsRow';

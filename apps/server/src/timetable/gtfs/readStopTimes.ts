@@ -1,6 +1,6 @@
 import type { Mode } from '@departure-tracker/domain';
 
-import { getItem } from '../getItem';
+import { getItem } from '../../collections/getItem';
 import type { GtfsArchive } from './GtfsArchive';
 import { GtfsError } from './GtfsError';
 import type { GtfsRow } from './GtfsRow';

@@ -1,6 +1,6 @@
 import { idSchema, type Line } from '@departure-tracker/domain';
 
-import { getOrInsert } from '../getOrInsert';
+import { getOrInsert } from '../../collections/getOrInsert';
 import type { ServiceCalendar } from '../ServiceCalendar';
 import type { GtfsArchive } from './GtfsArchive';
 import { nameSchema } from './nameSchema';

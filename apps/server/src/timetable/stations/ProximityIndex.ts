@@ -1,7 +1,7 @@
 import type { Coordinates } from '@departure-tracker/domain';
 import { getDistance } from 'geolib';
 
-import { addToGroup } from '../groupBy';
+import { addToGroup } from '../../collections/groupBy';
 
 /** Rounded down, so that a band is never narrower than the radius. */
 const METRES_PER_DEGREE_OF_LATITUDE = 110_000;

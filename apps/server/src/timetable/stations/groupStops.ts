@@ -1,4 +1,4 @@
-import { addToGroup, groupBy } from '../groupBy';
+import { addToGroup, groupBy } from '../../collections/groupBy';
 import type { GtfsStop } from '../gtfs/readStops';
 import { ProximityIndex } from './ProximityIndex';
 

@@ -12,8 +12,9 @@ export const FRIDAY = '2026-11-13';
 export const SATURDAY = '2026-11-14';
 export const NEXT_MONDAY = '2026-11-16';
 
-/** Converts HH:mm or HH:mm:ss in Toronto to an instant, in the form that responses use. */
-export function toInstant(clockTime, date = MONDAY) {
+/** Converts a Toronto time, such as `07:40` or `2026-11-14 07:40:30`, to an instant in UTC. */
+export function toInstant(localTime, defaultDate = MONDAY) {
+  const [clockTime, date = defaultDate] = localTime.split(' ').reverse();
   return new Date(parseLocalDateTime(`${date}T${clockTime}`, TIME_ZONE)).toISOString();
 }
 

@@ -8,11 +8,11 @@ import {
   SECOND_MS,
 } from '@departure-tracker/domain';
 
-import { ScheduleCache } from '../cache/ScheduleCache';
+import type { TimeRange } from '../time/TimeRange';
+import { parseLocalDateTime } from '../time/zonedTime';
 import type { Schedule } from '../timetable/Schedule';
-import type { TransitState } from '../transit/TransitState';
-import type { TimeRange } from './TimeRange';
-import { parseLocalDateTime } from './zonedTime';
+import { ScheduleCache } from '../timetable/ScheduleCache';
+import type { TransitState } from './TransitState';
 
 // Calendar days in the agency's time zone. A conversion costs more than a query, so each is cached.
 

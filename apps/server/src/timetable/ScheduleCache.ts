@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
-import type { Schedule } from '../timetable/Schedule';
-import { memoizeByObject } from './memoizeByObject';
+import { memoizeByObject } from '../collections/memoizeByObject';
+import type { Schedule } from './Schedule';
 
 /**
  * Holds the most recently used results that depend on the schedule alone. A schedule is immutable,

@@ -3,7 +3,7 @@ import type { LiveResponse } from '@departure-tracker/domain';
 import type { FeedName } from '../feeds/FeedUpdate';
 import { getStaleSinceMs } from '../realtime/getStaleSinceMs';
 import { formatInstant } from '../time/formatInstant';
-import type { TransitState } from '../transit/TransitState';
+import type { TransitState } from './TransitState';
 
 /** Adds `generatedAt` to `content`, and `staleSince` for the first of `feedNames` that is stale. */
 export function buildLiveResponse<Content extends object>(

@@ -1,10 +1,10 @@
 import { type BoardKind, SECOND_MS } from '@departure-tracker/domain';
 
+import { getItem } from '../collections/getItem';
 import { sliceByTime } from '../time/sliceByTime';
 import type { TimeRange } from '../time/TimeRange';
-import { getItem } from '../timetable/getItem';
-import type { Schedule, ScheduledCall, ScheduledRun } from '../timetable/Schedule';
-import type { Call } from '../timetable/Timetable';
+import type { Schedule, ScheduledCall, ScheduledRun } from './Schedule';
+import type { Call } from './Timetable';
 
 export function getCall(run: ScheduledRun, callIndex: number): Call {
   return getItem(run.trip.pattern.calls, callIndex);

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@departure-tracker/domain';
 
 import type { TripDescriptor } from '../feeds/FeedUpdate';
-import type { Schedule, ScheduledRun, ServiceDay } from '../timetable/Schedule';
 import { getRunEndMs } from './getRunEndMs';
+import type { Schedule, ScheduledRun, ServiceDay } from './Schedule';
 
 // Feeds speak of upcoming runs more than of finished ones. Together these span one day.
 const LOOK_BEHIND_MS = 6 * HOUR_MS;

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@departure-tracker/domain';
 
-import type { ScheduledRun } from '../timetable/Schedule';
+import type { ScheduledRun } from './Schedule';
 
 /** Returns the scheduled arrival at the last call. */
 export function getRunEndMs({ startMs, trip }: ScheduledRun): number {
