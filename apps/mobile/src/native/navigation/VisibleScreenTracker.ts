@@ -8,32 +8,34 @@ import type { Unsubscribe } from '../../platform/Device';
  */
 export class VisibleScreenTracker {
   private componentId: string | undefined;
-  private readonly appearedComponentIds = new Set<string>();
+  /** Two screens can be true: on Android, a pop that ends in a hidden tab reports an appearance. */
+  private readonly visibilityByComponentId = new Map<string, boolean>();
   private readonly listeners = new Set<() => void>();
 
   private readonly subscriptions = [
     Navigation.events().registerComponentDidAppearListener(({ componentId }) => {
-      this.appearedComponentIds.add(componentId);
-      this.setComponentId(componentId);
+      this.visibilityByComponentId.set(componentId, true);
+      this.componentId = componentId;
+      this.notifyListeners();
     }),
     Navigation.events().registerComponentDidDisappearListener(({ componentId }) => {
+      this.visibilityByComponentId.set(componentId, false);
       // The next screen can appear before the previous one disappears.
       if (componentId === this.componentId) {
-        this.clear();
+        this.componentId = undefined;
       }
+      this.notifyListeners();
     }),
   ];
 
-  /** Returns undefined during a transition. */
+  /** Returns undefined during a transition, and while the Android activity is paused. */
   findComponentId(): string | undefined {
     return this.componentId;
   }
 
   /** Returns undefined until the screen has first appeared. */
   findVisibility(componentId: string): boolean | undefined {
-    return this.appearedComponentIds.has(componentId)
-      ? componentId === this.componentId
-      : undefined;
+    return this.visibilityByComponentId.get(componentId);
   }
 
   readonly subscribe = (listener: () => void): Unsubscribe => {
@@ -41,16 +43,20 @@ export class VisibleScreenTracker {
     return () => this.listeners.delete(listener);
   };
 
+  /** Marks every screen as hidden. */
   clear(): void {
-    this.setComponentId(undefined);
+    for (const componentId of this.visibilityByComponentId.keys()) {
+      this.visibilityByComponentId.set(componentId, false);
+    }
+    this.componentId = undefined;
+    this.notifyListeners();
   }
 
   stop(): void {
     this.subscriptions.forEach((subscription) => subscription.remove());
   }
 
-  private setComponentId(componentId: string | undefined): void {
-    this.componentId = componentId;
+  private notifyListeners(): void {
     this.listeners.forEach((listener) => listener());
   }
 }
