@@ -1,10 +1,13 @@
 import '@rnmapbox/maps/setup-jest';
 
 import { MapView } from '@rnmapbox/maps';
+import { ThemeProvider } from '@shopify/restyle';
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 
 import { renderWithTheme } from '../../../test/native/renderWithTheme';
+import { createGreyedTheme } from '../../theme/createGreyedTheme';
+import { themes } from '../../theme/themes';
 import { VehicleMap } from './VehicleMap';
 
 // Both native modules define this event type, but the library's mock omits it.
@@ -45,6 +48,16 @@ it.each(['light', 'dark'])('uses the %s style in that theme', async (colourSchem
   const map = await renderMap(colourScheme);
 
   expect(map.props.styleURL).toBe(`mapbox://styles/mapbox/${colourScheme}-v11`);
+});
+
+it('keeps the dark style while cached data is greyed', async () => {
+  await renderWithTheme(
+    <ThemeProvider theme={createGreyedTheme(themes.dark)}>
+      <VehicleMap {...PROPS} />
+    </ThemeProvider>,
+  );
+
+  expect(screen.UNSAFE_getByType(MapView).props.styleURL).toBe('mapbox://styles/mapbox/dark-v11');
 });
 
 it('draws a rotated heading only for vehicles that have a bearing', async () => {

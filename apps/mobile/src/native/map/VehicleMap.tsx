@@ -32,7 +32,8 @@ export function VehicleMap({
   onSelectVehicle,
   onAvailabilityChange,
 }: VehicleMapProps & { accessToken: string | undefined }): ReactElement | null {
-  const theme = useTheme();
+  // Compares a colour, because a greyed theme is a copy of the light or dark one.
+  const isDark = useTheme().colors.background === themes.dark.colors.background;
   const loadHandlers = useMapLoadHandlers(onAvailabilityChange);
   const [isConfigured, setIsConfigured] = useState(false);
   const reportUnavailable = useEffectEvent(() => onAvailabilityChange(false));
@@ -51,7 +52,7 @@ export function VehicleMap({
     <MapView
       {...loadHandlers}
       style={StyleSheet.absoluteFill}
-      styleURL={theme === themes.dark ? DARK_STYLE_URL : LIGHT_STYLE_URL}
+      styleURL={isDark ? DARK_STYLE_URL : LIGHT_STYLE_URL}
       // Android cannot clip or fade a surface view during a screen transition.
       surfaceView={false}
       pitchEnabled={false}
