@@ -6,12 +6,30 @@ import { DeviceEventEmitter, KeyboardAvoidingView, Text } from 'react-native';
 import { renderWithTheme } from '../../../test/native/renderWithTheme';
 import { ScreenRoot } from './ScreenRoot';
 
-it('pads a screen below a top bar by the height that the iOS keyboard covers', async () => {
-  await renderWithTheme(
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  },
+}));
+
+function renderScreenRoot() {
+  return renderWithTheme(
     <ScreenRoot>
       <Text>Content</Text>
     </ScreenRoot>,
   );
+}
+
+it('renders its content before the safe area has been measured', async () => {
+  await renderScreenRoot();
+
+  expect(screen.getByText('Content')).toBeOnTheScreen();
+});
+
+it('pads a screen below a top bar by the height that the iOS keyboard covers', async () => {
+  await renderScreenRoot();
   fireEvent(screen.root.findByType('RNCSafeAreaProvider'), 'insetsChange', {
     nativeEvent: {
       frame: { x: 0, y: 100, width: 390, height: 660 },

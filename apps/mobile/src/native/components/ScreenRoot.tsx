@@ -1,7 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+  useSafeAreaFrame,
+} from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme/useTheme';
 
@@ -28,7 +33,8 @@ export function ScreenRoot({ children }: PropsWithChildren): ReactElement {
 
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>
-      <SafeAreaProvider>
+      {/* Without `initialMetrics`, a screen is empty at the start of its transition. */}
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <SafeAreaView style={styles.fill}>
           <KeyboardAvoidingContent>{children}</KeyboardAvoidingContent>
         </SafeAreaView>
