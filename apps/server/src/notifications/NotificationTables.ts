@@ -2,7 +2,7 @@ import type { CalendarDate, NotificationKind } from '@departure-tracker/domain';
 import type { Generated } from 'kysely';
 
 export interface NotificationTables {
-  /** One row per fact that a rider was told. One push can tell several. */
+  /** One row per event that was sent to a rider. One push can report several. */
   notificationLog: {
     installId: string;
     /** The id of a favourite or of an arrival subscription. */

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@departure-tracker/domain';
 import type { Logger } from 'pino';
 
 import type { Database } from '../database/Database';
+import type { FeedName } from '../feeds/FeedUpdate';
 import type { RegionConfig } from '../region/RegionConfig';
 import { RecurringTask } from '../tasks/RecurringTask';
 import type { TransitStore } from '../transit/TransitStore';
@@ -19,14 +20,15 @@ interface NotificationDependencies {
   database: Database;
   store: TransitStore;
   region: RegionConfig;
+  feedNames: readonly FeedName[];
   logger: Logger;
   /** Called after each commit that added to the outbox. */
   onPushesQueued: () => void;
 }
 
-/** Evaluates the notification rules. Call its `runNow` after each new snapshot. */
+/** Evaluates the notification rules. Call its `requestRun` after each new snapshot. */
 export function createNotificationTask(dependencies: NotificationDependencies): RecurringTask {
-  const { database, store, region, logger, onPushesQueued } = dependencies;
+  const { database, store, region, feedNames, logger, onPushesQueued } = dependencies;
   const favouriteIndex = new FavouriteIndex();
 
   function reportQueuedPushes(pushCount: number): void {
@@ -41,7 +43,7 @@ export function createNotificationTask(dependencies: NotificationDependencies): 
     if (!state) {
       return;
     }
-    const context = createRuleContext(state, region.guarantee);
+    const context = createRuleContext(state, { guarantee: region.guarantee, feedNames });
     await favouriteIndex.refreshTrips(database, state);
     const selections = favouriteIndex
       .listActiveRuns(state)

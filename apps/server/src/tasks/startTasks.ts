@@ -63,6 +63,7 @@ export async function startTasks(
   );
   const notificationTask = createNotificationTask({
     ...dependencies,
+    feedNames: options.feedSource.realtimeFeeds.map((feed) => feed.name),
     onPushesQueued: () => void runTasks(deliveryTasks),
   });
   const tasks = [

@@ -7,6 +7,10 @@ import {
 
 export const LINE_ALERT = { alerts: [createAlert({ lineIds: ['LW'] })] };
 export const NO_DISRUPTION = {};
+/** Cancels train 1000 in the cancellations feed. `cancelTrip` uses trip updates. */
+export const LISTED_CANCELLATION = {
+  cancellations: [{ tripNumber: '1000', isCancelled: true, skippedStopIds: [] }],
+};
 
 export function delayTrip(delayMin: number, tripId = '1000') {
   return { tripUpdates: [createDelay({ tripId, delayMin })] };
@@ -24,7 +28,7 @@ export function publishAlerts(...alertOptions) {
   return { alerts: alertOptions.map(createAlert) };
 }
 
-/** Assigns the platform of train 1000 at Oakville. */
-export function assignPlatform(platform: string | null) {
-  return { stationPlatforms: { stationId: 'OA', platforms: [{ tripNumber: '1000', platform }] } };
+/** Assigns the platform of train 1000. */
+export function assignPlatform(platform: string | null, stationId = 'OA') {
+  return { stationPlatforms: { stationId, platforms: [{ tripNumber: '1000', platform }] } };
 }

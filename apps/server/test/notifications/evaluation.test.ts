@@ -5,20 +5,16 @@ import { createGtfsArchive } from '../factories/createGtfsArchive';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { startTestServer } from '../support/startTestServer';
 import { waitUntil } from '../support/waitUntil';
-import { cancelTrip, delayTrip, LINE_ALERT, NO_DISRUPTION } from './commuteFeeds';
-import {
-  COMMUTE_GTFS,
-  createArrivalSubscription,
-  getInstant,
-  selectTrip,
-} from './commuteTimetable';
+import { assignPlatform, cancelTrip, delayTrip, LINE_ALERT, NO_DISRUPTION } from './commuteFeeds';
+import { COMMUTE_GTFS, createArrivalSubscription, selectTrip } from './commuteTimetable';
+import { toInstant } from '../support/torontoTime';
 import { pollAndDeliver } from './pollAndDeliver';
 
 let server;
 let phone;
 
 beforeEach(async () => {
-  server = await startTestServer({ now: getInstant('05:00'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('05:00'), gtfs: COMMUTE_GTFS });
   phone = createInstallationClient(server.url);
 });
 
@@ -26,7 +22,7 @@ afterEach(() => server.stop());
 
 it('pushes after a new snapshot', async () => {
   await phone.putInstallation({ favourites: [createFavourite()] });
-  server.clock.setTime(getInstant('07:40'));
+  server.clock.setTime(toInstant('07:40'));
   server.feedSource.setFeeds(delayTrip(8));
 
   await server.pollFeeds();
@@ -40,7 +36,7 @@ it('pushes a reminder without a new snapshot', async () => {
   await phone.putInstallation({ favourites: [createFavourite({ departureReminderOn: true })] });
   await pollAndDeliver(server, '07:00', NO_DISRUPTION);
 
-  server.clock.setTime(getInstant('07:44'));
+  server.clock.setTime(toInstant('07:44'));
   await server.deliverNotifications();
 
   expect(server.pushSender.messages).toMatchObject([{ body: 'Leave now for the 08:00.' }]);
@@ -69,7 +65,7 @@ it.each([
 
   const { body } = await phone.fetchNotifications();
   expect(body.notifications).toMatchObject([
-    { serviceDate, sentAt: getInstant('2026-11-09 23:55') },
+    { serviceDate, sentAt: toInstant('2026-11-09 23:55') },
   ]);
 });
 
@@ -122,6 +118,21 @@ it('ignores a favourite and a subscription that the timetable does not have', as
 
   expect(server.pushSender.messages).toHaveLength(1);
   expect(server.logLines.filter((line) => line.err)).toEqual([]);
+});
+
+it('pushes the platform of the new boarding stop of an edited favourite', async () => {
+  const favourite = createFavourite({ originId: 'OA', platformChangeOn: true });
+  const edit = { originId: 'CL', schedDepTime: '08:08', platformChangeOn: true };
+  await phone.putInstallation({ revision: 1, favourites: [favourite] });
+  await pollAndDeliver(server, '07:40', assignPlatform('2', 'OA'));
+
+  await phone.putInstallation({ revision: 2, favourites: [createFavourite(edit)] });
+  await pollAndDeliver(server, '07:41', assignPlatform('3', 'CL'));
+
+  expect(server.pushSender.messages).toMatchObject([
+    { body: '08:00 leaves from platform 2.' },
+    { body: '08:08 leaves from platform 3.' },
+  ]);
 });
 
 describe('during a disruption', () => {

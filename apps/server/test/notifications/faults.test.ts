@@ -4,15 +4,16 @@ import { createFavourite } from '../factories/createFavourite';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { listRows } from '../installations/listRows';
 import { startTestServer } from '../support/startTestServer';
-import { cancelTrip, delayTrip, NO_DISRUPTION } from './commuteFeeds';
-import { COMMUTE_GTFS, getInstant } from './commuteTimetable';
+import { cancelTrip, delayTrip, LISTED_CANCELLATION, NO_DISRUPTION } from './commuteFeeds';
+import { COMMUTE_GTFS } from './commuteTimetable';
+import { toInstant } from '../support/torontoTime';
 import { pollAndDeliver } from './pollAndDeliver';
 
 let server;
 let phone;
 
 beforeEach(async () => {
-  server = await startTestServer({ now: getInstant('05:00'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('05:00'), gtfs: COMMUTE_GTFS });
   phone = createInstallationClient(server.url);
   await phone.putInstallation({ favourites: [createFavourite()] });
 });
@@ -49,7 +50,7 @@ describe('with a restart', () => {
 
   it('pushes the reversal of a cancellation that was pushed before the restart', async () => {
     await pollAndDeliver(server, '07:40', cancelTrip());
-    server.clock.setTime(getInstant('07:45'));
+    server.clock.setTime(toInstant('07:45'));
     server.feedSource.setFeeds(NO_DISRUPTION);
 
     await server.restart();
@@ -58,9 +59,24 @@ describe('with a restart', () => {
     expect(server.pushSender.messages.at(-1).body).toContain('running again');
   });
 
+  it('pushes no reversal without a stored snapshot or an answer from the cancellations feed', async () => {
+    await pollAndDeliver(server, '07:40', LISTED_CANCELLATION);
+    // Deleting the row is not enough, because the shutdown saves the snapshot again.
+    await sql`drop table realtime_snapshots`.execute(server.database);
+    server.feedSource.setFailure('cancellations');
+
+    await server.restart();
+    await server.deliverNotifications();
+
+    expect(server.pushSender.messages).toMatchObject([
+      { body: expect.stringContaining('08:00 cancelled') },
+      { data: { kind: 'guarantee' } },
+    ]);
+  });
+
   it('judges the guarantee for a run that leaves the feed during the restart', async () => {
     await pollAndDeliver(server, '08:45', delayTrip(16));
-    server.clock.setTime(getInstant('08:46:30'));
+    server.clock.setTime(toInstant('08:46:30'));
     server.feedSource.setFeeds(NO_DISRUPTION);
 
     await server.restart();

@@ -29,7 +29,8 @@ function replayPolls(polls, { schedule, journey, recipient, listNotifications, g
   return Object.entries(polls).flatMap(([time, { failedFeed, ...feeds }]) => {
     state = advanceState(state, toInstant(time), feeds);
     state = failedFeed ? failFeed(state, toInstant(time), failedFeed) : state;
-    const context = createRuleContext(state, guarantee);
+    const feedNames = Object.keys(state.snapshot.feedStates);
+    const context = createRuleContext(state, { guarantee, feedNames });
     const liveJourney = resolveLiveJourney(journey, context.state);
     const notifications = listNotifications(liveJourney, { ...recipient, sentEntries }, context);
     sentEntries = addSentEntries(sentEntries, notifications, state.nowMs);

@@ -1,9 +1,21 @@
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import type { Disruption } from './Disruption';
+import { type LogEntry, type SentEntry, wasSent } from '../rules/deduplication';
+import { formatCancellationKey, REINSTATEMENT_KEY } from './disruptionKeys';
 
-export const CANCELLATION_KEY = 'cancelled';
-
-export function findCancellation({ legs }: LiveJourney): Disruption | undefined {
+/**
+ * A cancellation is sent once per run, and once more after its reversal was sent. Otherwise a feed
+ * that omits it for one poll would leave "running again" in the tray for a cancelled run.
+ */
+export function findCancellation(
+  { legs }: LiveJourney,
+  sentEntries: readonly SentEntry[],
+): LogEntry | undefined {
   const cancelledRun = legs.find(({ liveRun }) => liveRun.isCancelled)?.liveRun.run;
-  return cancelledRun && { deduplicationKey: CANCELLATION_KEY, tripId: cancelledRun.trip.id };
+  if (!cancelledRun) {
+    return undefined;
+  }
+  const wasReinstated = wasSent(sentEntries, REINSTATEMENT_KEY);
+  return {
+    deduplicationKey: wasReinstated ? 'cancelledAgain' : formatCancellationKey(cancelledRun),
+  };
 }

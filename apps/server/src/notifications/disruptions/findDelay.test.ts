@@ -21,7 +21,7 @@ it('pushes a delay of 5 minutes with the new times', async () => {
   ]);
 });
 
-it('tells a rider on board only the new arrival', async () => {
+it('sends a rider on board only the new arrival', async () => {
   const polls = { '08:20': delayTrip(8) };
 
   const notifications = await replayDisruptions(polls);

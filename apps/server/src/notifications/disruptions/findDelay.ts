@@ -1,8 +1,7 @@
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import { findSentEntry, type SentEntry } from '../rules/deduplication';
-import type { Disruption } from './Disruption';
+import { findSentEntry, type LogEntry, type SentEntry } from '../rules/deduplication';
+import { DELAY_KEY } from './disruptionKeys';
 
-export const DELAY_KEY = 'delay';
 const UPDATE_GROWTH_MIN = 10;
 
 /** Finds the delay of a delayed journey, unless it is only estimated from the inbound vehicle. */
@@ -11,11 +10,11 @@ export function findPredictedDelayMin({ progress, currentLeg }: LiveJourney): nu
   return progress.status === 'delayed' && !isEstimate ? progress.delayMin : undefined;
 }
 
-/** A delay is told once, and once more when it exceeds the delay that was told by 10 minutes. */
+/** A delay is sent once, and once more when it exceeds the delay that was sent by 10 minutes. */
 export function findDelay(
   journey: LiveJourney,
   sentEntries: readonly SentEntry[],
-): Disruption | undefined {
+): LogEntry | undefined {
   const delayMin = findPredictedDelayMin(journey);
   // The delay of a run that skips the rider's stop is of no use to them.
   if (delayMin === undefined || !journey.isServed) {
@@ -23,5 +22,6 @@ export function findDelay(
   }
   const sentDelayMin = findSentEntry(sentEntries, DELAY_KEY)?.delayMin;
   const hasGrown = sentDelayMin !== undefined && delayMin - sentDelayMin >= UPDATE_GROWTH_MIN;
-  return { deduplicationKey: hasGrown ? 'delayUpdate' : DELAY_KEY, delayMin };
+  const tripId = journey.currentLeg.liveRun.run.trip.id;
+  return { deduplicationKey: hasGrown ? 'delayUpdate' : DELAY_KEY, delayMin, tripId };
 }

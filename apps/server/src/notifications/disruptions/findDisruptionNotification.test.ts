@@ -1,5 +1,5 @@
-import { delayTrip, publishAlerts } from '../../../test/notifications/commuteFeeds';
-import { getInstant } from '../../../test/notifications/commuteTimetable';
+import { cancelTrip, delayTrip, publishAlerts } from '../../../test/notifications/commuteFeeds';
+import { toInstant } from '../../../test/support/torontoTime';
 import { replayDisruptions } from '../../../test/notifications/replayPolls';
 
 it('combines disruptions that are found together into one push', async () => {
@@ -32,5 +32,31 @@ it('expires at the predicted arrival', async () => {
 
   const notifications = await replayDisruptions(polls);
 
-  expect(notifications).toMatchObject([{ expiresAtMs: Date.parse(getInstant('08:38')) }]);
+  expect(notifications).toMatchObject([{ expiresAtMs: Date.parse(toInstant('08:38')) }]);
+});
+
+it('names the alternative before an alert that arrives with the cancellation', async () => {
+  const polls = {
+    '07:40': { ...cancelTrip(), ...publishAlerts({ tripIds: ['1000'], header: 'Engine fault' }) },
+  };
+
+  const notifications = await replayDisruptions(polls);
+
+  expect(notifications).toMatchObject([
+    { body: '08:00 cancelled. Next: 08:10, arrives 08:40. Engine fault.' },
+  ]);
+});
+
+it.each([
+  { isCancelled: true, skippedStopIds: [] },
+  { isCancelled: false, skippedStopIds: ['OA'] },
+])('does not replace %j with a delay when its feed becomes stale', async (cancellation) => {
+  const polls = {
+    '07:40': { ...delayTrip(8), cancellations: [{ tripNumber: '1000', ...cancellation }] },
+    '07:41': { ...delayTrip(8), failedFeed: 'cancellations' },
+  };
+
+  const notifications = await replayDisruptions(polls);
+
+  expect(notifications).toMatchObject([{ time: '07:40' }]);
 });

@@ -1,65 +1,52 @@
-import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import type { TransitState } from '../../transit/TransitState';
-import { wasSent } from '../rules/deduplication';
-import type { DueNotification } from '../rules/DueNotification';
-import type { Recipient, Rider, Subscriber } from '../rules/Recipient';
-import type { RuleContext } from '../rules/RuleContext';
-import { describeAlternative } from './describeAlternative';
-import { describeDisruptions } from './describeDisruptions';
-import type { Disruption } from './Disruption';
-import { findCancellation } from './findCancellation';
-import { findDelay } from './findDelay';
-import { findMissedConnection } from './findMissedConnection';
-import { findReinstatement } from './findReinstatement';
-import { listAlertDisruptions } from './listAlertDisruptions';
-import { listSkippedStops } from './listSkippedStops';
+import type { Alert } from '@departure-tracker/domain';
 
-/** Changes of status come before alerts. */
-function listUnsentDisruptions(
-  journey: LiveJourney,
-  recipient: Recipient,
-  state: TransitState,
-): Disruption[] {
-  const { sentEntries } = recipient;
-  return [
-    findCancellation(journey),
-    findReinstatement(journey, sentEntries, state),
-    findDelay(journey, sentEntries),
-    findMissedConnection(journey),
-    ...listSkippedStops(journey),
-    ...listAlertDisruptions(journey, recipient, state),
-  ]
-    .filter((disruption) => disruption !== undefined)
-    .filter((disruption) => !wasSent(sentEntries, disruption.deduplicationKey));
+import type { LiveJourney } from '../../journeys/resolveLiveJourney';
+import type { DueNotification } from '../rules/DueNotification';
+import type { Rider, Subscriber } from '../rules/Recipient';
+import type { RuleContext } from '../rules/RuleContext';
+import { formatTripName } from '../text/journeyNames';
+import { describeAlternative } from './describeAlternative';
+import { describeStatus } from './describeStatus';
+import { formatAlertKey } from './disruptionKeys';
+import { listUnsentAlerts } from './listUnsentAlerts';
+import { listUnsentStatusChanges } from './listUnsentStatusChanges';
+
+function describeAlert({ header, body }: Alert): string {
+  const text = header.trim() || body.trim();
+  return /[.!?]$/.test(text) ? text : `${text}.`;
 }
 
-/** Combines all disruptions that the recipient has not been told into one push. */
+/** Combines all disruptions that have not been sent to the recipient into one push. */
 export function findDisruptionNotification(
   journey: LiveJourney,
   recipient: Rider | Subscriber,
-  { state, lastKnownState }: RuleContext,
+  context: RuleContext,
 ): DueNotification | undefined {
-  const disruptions = listUnsentDisruptions(journey, recipient, state);
-  const [firstDisruption] = disruptions;
-  if (!firstDisruption) {
+  const { state, lastKnownState } = context;
+  const statusChanges = listUnsentStatusChanges(journey, recipient.sentEntries, context);
+  const alerts = listUnsentAlerts(journey.scheduledJourney, recipient.sentEntries, state);
+  const alertEntries = alerts.map((alert) => ({ deduplicationKey: formatAlertKey(alert) }));
+  const logEntries = [...statusChanges, ...alertEntries];
+  const [firstEntry] = logEntries;
+  if (!firstEntry) {
     return undefined;
   }
-  const hasStatusChanged = !firstDisruption.alert;
-  const description = describeDisruptions(journey, disruptions, state);
-  const alternative =
-    hasStatusChanged &&
-    'accessTimeMin' in recipient &&
-    describeAlternative(journey, recipient.accessTimeMin, lastKnownState);
+
+  const hasStatusChanged = statusChanges.length > 0;
+  const needsAlternative = hasStatusChanged && 'accessTimeMin' in recipient;
+  // Most important first, because a lock screen truncates the body.
+  const bodyParts = [
+    formatTripName(journey, state.schedule),
+    hasStatusChanged ? describeStatus(journey, statusChanges, state) : 'may be affected:',
+    needsAlternative && describeAlternative(journey, recipient.accessTimeMin, lastKnownState),
+    ...alerts.map(describeAlert),
+  ];
   return {
     kind: 'disruption',
-    body: alternative ? `${description} ${alternative}` : description,
+    body: bodyParts.filter(Boolean).join(' '),
     // A new status supersedes the previous one, whereas each alert stays in the tray.
-    topic: hasStatusChanged ? 'status' : firstDisruption.deduplicationKey,
+    topic: hasStatusChanged ? 'status' : firstEntry.deduplicationKey,
     expiresAtMs: journey.arrivalMs,
-    logEntries: disruptions.map(({ deduplicationKey, delayMin, tripId }) => ({
-      deduplicationKey,
-      delayMin,
-      tripId,
-    })),
+    logEntries,
   };
 }

@@ -1,11 +1,11 @@
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import type { Disruption } from './Disruption';
+import type { LogEntry } from '../rules/deduplication';
 
 /** A connection counts as missed on a prediction for the first leg, never on an estimate. */
 export function findMissedConnection({
   connectionStatus,
   legs,
-}: LiveJourney): Disruption | undefined {
+}: LiveJourney): LogEntry | undefined {
   const isMissed = connectionStatus === 'missed' && legs[0].liveRun.estimatedDelaySeconds === null;
   return isMissed ? { deduplicationKey: 'missedConnection' } : undefined;
 }

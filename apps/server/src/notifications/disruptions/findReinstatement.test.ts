@@ -1,9 +1,10 @@
-import { cancelTrip, delayTrip, NO_DISRUPTION } from '../../../test/notifications/commuteFeeds';
+import {
+  cancelTrip,
+  delayTrip,
+  LISTED_CANCELLATION,
+  NO_DISRUPTION,
+} from '../../../test/notifications/commuteFeeds';
 import { replayDisruptions } from '../../../test/notifications/replayPolls';
-
-const LISTED_CANCELLATION = {
-  cancellations: [{ tripNumber: '1000', isCancelled: true, skippedStopIds: [] }],
-};
 
 it('pushes the reversal of a cancellation once', async () => {
   const polls = { '07:40': cancelTrip(), '07:41': NO_DISRUPTION, '07:42': NO_DISRUPTION };
@@ -16,7 +17,7 @@ it('pushes the reversal of a cancellation once', async () => {
   ]);
 });
 
-it('tells a reversal and a delay in one push', async () => {
+it('sends a reversal and a delay in one push', async () => {
   const polls = { '07:40': cancelTrip(), '07:41': delayTrip(8) };
 
   const notifications = await replayDisruptions(polls);
@@ -52,4 +53,16 @@ it('does not take a stale cancellations feed for a reversal', async () => {
   const notifications = await replayDisruptions(polls);
 
   expect(notifications).toMatchObject([{ time: '07:40' }]);
+});
+
+it('waits for trip updates to list a run that should have started at 07:52', async () => {
+  const polls = {
+    '07:40': LISTED_CANCELLATION,
+    '07:53': { cancellations: [] },
+    '07:54': delayTrip(2),
+  };
+
+  const notifications = await replayDisruptions(polls);
+
+  expect(notifications).toMatchObject([{ time: '07:40' }, { time: '07:54' }]);
 });

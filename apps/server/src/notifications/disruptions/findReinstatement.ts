@@ -1,38 +1,41 @@
 import type { FeedName } from '../../feeds/FeedUpdate';
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import { getStaleSinceMs } from '../../realtime/getStaleSinceMs';
-import type { TransitState } from '../../transit/TransitState';
-import { findSentEntry, type SentEntry } from '../rules/deduplication';
-import type { Disruption } from './Disruption';
-import { CANCELLATION_KEY } from './findCancellation';
-
-export const REINSTATEMENT_KEY = 'reinstated';
+import type { LiveRun } from '../../runs/resolveLiveRun';
+import { findSentEntry, type LogEntry, type SentEntry } from '../rules/deduplication';
+import type { RuleContext } from '../rules/RuleContext';
+import { formatCancellationKey, REINSTATEMENT_KEY } from './disruptionKeys';
 
 /**
  * A cancellation is also absent when its feed is stale, or when only another process has polled it.
  * So every feed that can cancel a run must be current, and no older than the cancellation's push.
  */
-function areFeedsCurrentSince(sinceMs: number, { snapshot, nowMs }: TransitState): boolean {
-  const { feedStates } = snapshot;
+function areFeedsCurrentSince(sinceMs: number, { state, feedNames }: RuleContext): boolean {
+  const { snapshot, nowMs } = state;
   const isCurrent = (feedName: FeedName): boolean =>
     getStaleSinceMs(snapshot, feedName, nowMs) === null &&
-    (feedStates[feedName]?.timestampMs ?? 0) >= sinceMs;
+    (snapshot.feedStates[feedName]?.timestampMs ?? 0) >= sinceMs;
   // A standard GTFS-Realtime source has no cancellations feed.
-  return isCurrent('tripUpdates') && (!feedStates.cancellations || isCurrent('cancellations'));
+  const hasCancellationsFeed = feedNames.includes('cancellations');
+  return isCurrent('tripUpdates') && (!hasCancellationsFeed || isCurrent('cancellations'));
 }
 
-/** The reversal of a cancellation concerns only a recipient who was told of the cancellation. */
+/** Trip updates omit most upcoming runs, but list every run that is under way. */
+function isUpcomingOrListed({ run, prediction, nowMs }: LiveRun): boolean {
+  return nowMs <= run.startMs || prediction?.isListed === true;
+}
+
+/** Finds the reversal of a cancellation that was sent to the recipient. */
 export function findReinstatement(
-  { scheduledJourney, progress }: LiveJourney,
+  { legs, progress }: LiveJourney,
   sentEntries: readonly SentEntry[],
-  state: TransitState,
-): Disruption | undefined {
-  const cancellation = findSentEntry(sentEntries, CANCELLATION_KEY);
+  context: RuleContext,
+): LogEntry | undefined {
   const isReinstated =
-    cancellation &&
     progress.status !== 'cancelled' &&
-    // The favourite may have been changed to another trip since.
-    scheduledJourney.legs.some(({ run }) => run.trip.id === cancellation.tripId) &&
-    areFeedsCurrentSince(cancellation.sentAtMs, state);
+    legs.some(({ liveRun }) => {
+      const entry = findSentEntry(sentEntries, formatCancellationKey(liveRun.run));
+      return entry && isUpcomingOrListed(liveRun) && areFeedsCurrentSince(entry.sentAtMs, context);
+    });
   return isReinstated ? { deduplicationKey: REINSTATEMENT_KEY } : undefined;
 }

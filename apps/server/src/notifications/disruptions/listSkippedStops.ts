@@ -1,5 +1,5 @@
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import type { Disruption } from './Disruption';
+import type { LogEntry } from '../rules/deduplication';
 
 /** Lists the stations where the rider boards, changes or alights and the vehicle will not stop. */
 export function listSkippedStationIds({ legs, isServed }: LiveJourney): string[] {
@@ -12,7 +12,7 @@ export function listSkippedStationIds({ legs, isServed }: LiveJourney): string[]
   return [...new Set(skippedCalls.map(({ call }) => call.stationId))];
 }
 
-export function listSkippedStops(journey: LiveJourney): Disruption[] {
+export function listSkippedStops(journey: LiveJourney): LogEntry[] {
   return listSkippedStationIds(journey).map((stationId) => ({
     deduplicationKey: `skipped:${stationId}`,
   }));

@@ -25,7 +25,8 @@ beforeEach(async () => {
 
 function findDueSelection(localTime, feeds) {
   const state = createState(schedule, toInstant(localTime), feeds);
-  return run.findDueSelection(createRuleContext(state, TEST_REGION.guarantee));
+  const settings = { guarantee: TEST_REGION.guarantee, feedNames: ['tripUpdates'] };
+  return run.findDueSelection(createRuleContext(state, settings));
 }
 
 it('selects every rider until the riders have been read', () => {

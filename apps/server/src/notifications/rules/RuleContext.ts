@@ -5,13 +5,18 @@ import { getStaleSinceMs } from '../../realtime/getStaleSinceMs';
 import type { RealtimeSnapshot } from '../../realtime/RealtimeSnapshot';
 import type { TransitState } from '../../transit/TransitState';
 
+interface RuleSettings {
+  guarantee: Guarantee | undefined;
+  /** The feeds that the source has, including any that has not answered yet. */
+  feedNames: readonly FeedName[];
+}
+
 /** The input that all rules share during one evaluation. */
-export interface RuleContext {
+export interface RuleContext extends RuleSettings {
   /** Holds no data of a stale feed, so a rule that reads it cannot derive a push from any. */
   state: TransitState;
   /** What the app shows, stale data included. It can time, word or withhold a push. */
   lastKnownState: TransitState;
-  guarantee: Guarantee | undefined;
 }
 
 function omitStaleData({ schedule, snapshot, nowMs }: TransitState): RealtimeSnapshot {
@@ -31,11 +36,11 @@ function omitStaleData({ schedule, snapshot, nowMs }: TransitState): RealtimeSna
 
 export function createRuleContext(
   lastKnownState: TransitState,
-  guarantee: Guarantee | undefined,
+  { guarantee, feedNames }: RuleSettings,
 ): RuleContext {
   const snapshot = omitStaleData(lastKnownState);
   // Most alerts are `info`, which is never pushed. Dropping them here spares every journey the match.
   const alerts = snapshot.alerts.filter((alert) => alert.severity !== 'info');
   const state = { ...lastKnownState, snapshot: { ...snapshot, alerts } };
-  return { state, lastKnownState, guarantee };
+  return { state, lastKnownState, guarantee, feedNames };
 }

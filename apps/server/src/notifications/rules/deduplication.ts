@@ -1,9 +1,8 @@
-/** One fact that a push tells. The log holds each key once per recipient and run. */
+/** One event that a push reports. The log holds each key once per recipient and run. */
 export interface LogEntry {
   deduplicationKey: string;
-  /** The delay that was told. */
+  /** Only the entry of a delay has `delayMin`, and the `tripId` of the delayed leg. */
   delayMin?: number;
-  /** The trip that was told to be cancelled. */
   tripId?: string;
 }
 

@@ -20,7 +20,7 @@ function describeArrival(journey: LiveJourney, arrivalTime: string): string {
     : `is estimated to arrive at ${arrivalTime}.`;
 }
 
-/** Due `reminderLeadMin` before the last known arrival, so that a feed outage cannot silence it. */
+/** Due `reminderLeadMin` before the last known arrival, so that a feed outage cannot suppress it. */
 export function findArrivalReminder(
   journey: LiveJourney,
   { reminderLeadMin, sentEntries }: Subscriber,

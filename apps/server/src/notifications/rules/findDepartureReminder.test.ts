@@ -63,6 +63,14 @@ it('is due earlier for a run that is early', async () => {
   expect(notifications).toMatchObject([{ time: '07:42' }]);
 });
 
+it('is due at once when an early prediction moves the leave time 4 minutes into the past', async () => {
+  const polls = { '07:42': NO_DISRUPTION, '07:43': delayTrip(-5) };
+
+  const notifications = await replayReminder(polls);
+
+  expect(notifications).toMatchObject([{ time: '07:43' }]);
+});
+
 it('is still due 2 minutes after the leave time', async () => {
   const polls = { '07:46:00': NO_DISRUPTION };
 

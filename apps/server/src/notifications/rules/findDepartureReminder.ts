@@ -20,9 +20,12 @@ export function findDepartureReminder(
   { lastKnownState }: RuleContext,
 ): DueNotification | undefined {
   const { schedule, nowMs } = lastKnownState;
-  const lastKnownJourney = resolveLiveJourney(journey.scheduledJourney, lastKnownState);
+  const { scheduledJourney } = journey;
+  const lastKnownJourney = resolveLiveJourney(scheduledJourney, lastKnownState);
   const leaveAtMs = getLeaveAtMs(lastKnownJourney, accessTimeMin);
-  const isDue = leaveAtMs <= nowMs && nowMs <= leaveAtMs + MAX_LATENESS_MS;
+  // A new early prediction can move `leaveAtMs` into the past, which must not skip the reminder.
+  const earlinessMs = Math.max(0, scheduledJourney.departureMs - lastKnownJourney.departureMs);
+  const isDue = leaveAtMs <= nowMs && nowMs <= leaveAtMs + earlinessMs + MAX_LATENESS_MS;
   if (!isDue || !lastKnownJourney.isServed || wasSent(sentEntries, KIND)) {
     return undefined;
   }

@@ -1,18 +1,13 @@
 import { type LiveJourney, resolveLiveJourney } from '../../journeys/resolveLiveJourney';
 import { formatTripName } from '../text/journeyNames';
+import { wasSent } from './deduplication';
 import type { DueNotification } from './DueNotification';
 import type { Rider } from './Recipient';
 import type { RuleContext } from './RuleContext';
 
 const KIND = 'platformChange';
-const KEY_PREFIX = 'platform:';
 
-/** The key counts pushes, because a change back to an earlier platform must be told too. */
-function formatKey(pushNumber: number, platform: string): string {
-  return `${KEY_PREFIX}${pushNumber}:${platform}`;
-}
-
-/** Due when a feed assigns or changes the boarding platform. The timetable's own is not news. */
+/** Due when a feed assigns or changes the boarding platform, never for the timetable's platform. */
 export function findPlatformNotification(
   journey: LiveJourney,
   { sentEntries }: Rider,
@@ -25,17 +20,19 @@ export function findPlatformNotification(
     return undefined;
   }
 
+  // Keys are numbered, because a change back to an earlier platform is sent too. They name the
+  // station, because an edit can change the favourite's boarding stop.
+  const keyPrefix = `platform:${call.stationId}:`;
   const platformEntries = sentEntries.filter((entry) =>
-    entry.deduplicationKey.startsWith(KEY_PREFIX),
+    entry.deduplicationKey.startsWith(keyPrefix),
   );
   const pushCount = platformEntries.length;
-  const isNew = platformEntries.every(
-    ({ deduplicationKey, sentAtMs }) =>
-      deduplicationKey !== formatKey(pushCount, platform) &&
-      // Another process may have pushed a change that this one has not polled yet.
-      change &&
-      change.changedAtMs >= sentAtMs,
+  const formatKey = (pushNumber: number): string => `${keyPrefix}${pushNumber}:${platform}`;
+  // Another process may have pushed a change that this one has not polled yet.
+  const isNewerThanLog = platformEntries.every(
+    ({ sentAtMs }) => change && change.changedAtMs >= sentAtMs,
   );
+  const isNew = isNewerThanLog && !wasSent(platformEntries, formatKey(pushCount));
   if (!isNew || !resolveLiveJourney(journey.scheduledJourney, lastKnownState).isServed) {
     return undefined;
   }
@@ -48,6 +45,6 @@ export function findPlatformNotification(
       : `${tripName} leaves from platform ${platform}.`,
     topic: KIND,
     expiresAtMs: journey.departureMs,
-    logEntries: [{ deduplicationKey: formatKey(pushCount + 1, platform) }],
+    logEntries: [{ deduplicationKey: formatKey(pushCount + 1) }],
   };
 }

@@ -21,7 +21,7 @@ function isArrivalPending(lastKnownJourney: LiveJourney, nowMs: number): boolean
 
 /**
  * Lists the pushes that are due now for an arrival subscription. Unlike a rider, who is on board,
- * a subscriber still needs to hear of disruptions after the scheduled arrival.
+ * a subscriber still needs disruption pushes after the scheduled arrival.
  */
 export function listSubscriptionNotifications(
   journey: LiveJourney,

@@ -4,7 +4,8 @@ import {
   LINE_ALERT,
   publishAlerts,
 } from '../../../test/notifications/commuteFeeds';
-import { getInstant } from '../../../test/notifications/commuteTimetable';
+import { selectTrip } from '../../../test/notifications/commuteTimetable';
+import { toInstant } from '../../../test/support/torontoTime';
 import { replayDisruptions } from '../../../test/notifications/replayPolls';
 
 it('pushes a warning once', async () => {
@@ -39,7 +40,7 @@ it("does not push an alert for a station outside the rider's section", async () 
   expect(notifications).toEqual([]);
 });
 
-it("tells an alert that names both of the rider's stops once", async () => {
+it("pushes an alert that names both of the rider's stops once", async () => {
   const polls = { '07:40': publishAlerts({ stationIds: ['OA', 'UN'] }) };
 
   const notifications = await replayDisruptions(polls);
@@ -48,7 +49,7 @@ it("tells an alert that names both of the rider's stops once", async () => {
 });
 
 it('does not push an alert that starts after the alert window', async () => {
-  const polls = { '07:40': publishAlerts({ start: getInstant('08:31') }) };
+  const polls = { '07:40': publishAlerts({ start: toInstant('08:31') }) };
 
   const notifications = await replayDisruptions(polls);
 
@@ -56,7 +57,7 @@ it('does not push an alert that starts after the alert window', async () => {
 });
 
 it('pushes an alert that starts later within the alert window', async () => {
-  const polls = { '07:40': publishAlerts({ start: getInstant('08:30') }) };
+  const polls = { '07:40': publishAlerts({ start: toInstant('08:30') }) };
 
   const notifications = await replayDisruptions(polls);
 
@@ -107,4 +108,24 @@ it('pushes an alert for the whole line after a delay', async () => {
   const notifications = await replayDisruptions(polls);
 
   expect(notifications).toMatchObject([{ time: '07:40' }, { time: '07:41' }]);
+});
+
+it('pushes an alert that names the second leg after a delay of the first', async () => {
+  const options = { ...selectTrip('08:00', 'LW 1000', 'LE 9002'), destId: 'PIN' };
+  const polls = {
+    '07:40': delayTrip(6, '1000'),
+    '07:41': { ...delayTrip(6, '1000'), ...publishAlerts({ tripIds: ['9002'] }) },
+  };
+
+  const notifications = await replayDisruptions(polls, options);
+
+  expect(notifications).toMatchObject([{ time: '07:40' }, { time: '07:41' }]);
+});
+
+it('does not push an alert that has already ended', async () => {
+  const polls = { '07:40': publishAlerts({ end: toInstant('07:30') }) };
+
+  const notifications = await replayDisruptions(polls);
+
+  expect(notifications).toEqual([]);
 });

@@ -1,12 +1,12 @@
-import { type Alert, formatClockTime } from '@departure-tracker/domain';
+import { formatClockTime } from '@departure-tracker/domain';
 
 import { findOnwardJourney } from '../../journeys/findOnwardJourney';
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import type { TransitState } from '../../transit/TransitState';
-import { formatTripName, getStationName } from '../text/journeyNames';
-import type { Disruption } from './Disruption';
+import type { LogEntry } from '../rules/deduplication';
+import { getStationName } from '../text/journeyNames';
+import { REINSTATEMENT_KEY } from './disruptionKeys';
 import { findPredictedDelayMin } from './findDelay';
-import { REINSTATEMENT_KEY } from './findReinstatement';
 import { listSkippedStationIds } from './listSkippedStops';
 
 function describeMissedConnection(journey: LiveJourney, state: TransitState): string {
@@ -30,7 +30,11 @@ function describeTimes(journey: LiveJourney, state: TransitState): string {
 }
 
 /** Describes the whole present status, because this push replaces the previous one in the tray. */
-function describeStatus(journey: LiveJourney, isReinstated: boolean, state: TransitState): string {
+export function describeStatus(
+  journey: LiveJourney,
+  statusChanges: readonly LogEntry[],
+  state: TransitState,
+): string {
   if (journey.progress.status === 'cancelled') {
     const hubName = getStationName(state.schedule.hubStationId, state.schedule);
     return journey.legs[0].liveRun.isCancelled ? 'cancelled.' : `cancelled after ${hubName}.`;
@@ -41,6 +45,7 @@ function describeStatus(journey: LiveJourney, isReinstated: boolean, state: Tran
     return `not stopping at ${stationNames.join(' or ')}.`;
   }
 
+  const isReinstated = statusChanges.some((entry) => entry.deduplicationKey === REINSTATEMENT_KEY);
   const times = describeTimes(journey, state);
   const delayMin = findPredictedDelayMin(journey);
   if (delayMin === undefined) {
@@ -50,27 +55,4 @@ function describeStatus(journey: LiveJourney, isReinstated: boolean, state: Tran
   const reinstatementNote = isReinstated ? 'running again, ' : '';
   const recoveryNote = journey.legs[0].boarding.hasDeparted ? '' : ' It may make up time.';
   return `${reinstatementNote}delayed ${delayMin} min. ${times}${recoveryNote}`;
-}
-
-function describeAlert({ header, body }: Alert): string {
-  const text = header.trim() || body.trim();
-  return /[.!?]$/.test(text) ? text : `${text}.`;
-}
-
-/** Says which trip is disrupted, what changed and the new times, most important first. */
-export function describeDisruptions(
-  journey: LiveJourney,
-  disruptions: readonly Disruption[],
-  state: TransitState,
-): string {
-  const alerts = disruptions.flatMap((disruption) => disruption.alert ?? []);
-  const isReinstated = disruptions.some(
-    (disruption) => disruption.deduplicationKey === REINSTATEMENT_KEY,
-  );
-  const hasStatusChanged = alerts.length < disruptions.length;
-  return [
-    formatTripName(journey, state.schedule),
-    hasStatusChanged ? describeStatus(journey, isReinstated, state) : 'may be affected:',
-    ...alerts.map(describeAlert),
-  ].join(' ');
 }
