@@ -49,8 +49,11 @@ export function listRetentionRules(nowMs: number): RetentionRule[] {
       table: 'installations',
       isExpired: sql`
         last_seen_at < ${getCutoff(IDLE_INSTALLATION_DAYS)} and (
-          push_token is null
-          or not exists (select from favourites where install_id = installations.install_id)
+          push_token is null or not exists (
+            select from favourites where install_id = installations.install_id
+            union all
+            select from arrival_subscriptions where install_id = installations.install_id
+          )
         )`,
     },
     {

@@ -5,11 +5,8 @@ import { createRetentionTask } from '../../src/retention/createRetentionTask';
 import { createFavourite } from '../factories/createFavourite';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { delayTrip } from '../notifications/commuteFeeds';
-import {
-  COMMUTE_GTFS,
-  createArrivalSubscription,
-  getInstant,
-} from '../notifications/commuteTimetable';
+import { COMMUTE_GTFS, createArrivalSubscription } from '../notifications/commuteTimetable';
+import { toInstant } from '../support/torontoTime';
 import { pollAndDeliver } from '../notifications/pollAndDeliver';
 import { createTestLogger } from '../support/createTestLogger';
 import { startTestServer } from '../support/startTestServer';
@@ -19,7 +16,7 @@ let phone;
 let retentionTask;
 
 beforeEach(async () => {
-  server = await startTestServer({ now: getInstant('05:00'), gtfs: COMMUTE_GTFS });
+  server = await startTestServer({ now: toInstant('05:00'), gtfs: COMMUTE_GTFS });
   phone = createInstallationClient(server.url);
   const { database, clock } = server;
   retentionTask = createRetentionTask({ database, clock, logger: createTestLogger().logger });
@@ -92,6 +89,16 @@ it('counts the age of an installation from its last PUT, even one that changed n
   expect(await countRows('installations')).toBe(1);
 });
 
+it('keeps an installation without favourites until its watched arrival on the 30th day', async () => {
+  const subscription = createArrivalSubscription({ schedArr: toInstant('2026-12-09 08:30') });
+  await phone.putInstallation({ favourites: [], arrivalSubscriptions: [subscription] });
+  server.clock.setTime(toInstant('2026-12-09 08:00'));
+
+  await retentionTask.runNow();
+
+  expect(await countRows('arrivalSubscriptions')).toBe(1);
+});
+
 it('deletes more rows than one batch holds', async () => {
   await sql`
     insert into observed_arrivals
@@ -114,10 +121,10 @@ it('keeps every table bounded over 90 days', async () => {
     await pollAndDeliver(server, `${date} 08:10`, delayTrip(8));
     await createInstallationClient(server.url).putInstallation({
       prefs: { pushToken: null },
-      arrivalSubscriptions: [createArrivalSubscription({ schedArr: getInstant(`${date} 08:30`) })],
+      arrivalSubscriptions: [createArrivalSubscription({ schedArr: toInstant(`${date} 08:30`) })],
     });
     await createInstallationClient(server.url).deleteInstallation();
-    server.clock.setTime(getInstant(`${date} 11:00`));
+    server.clock.setTime(toInstant(`${date} 11:00`));
     await retentionTask.runNow();
   }
 
