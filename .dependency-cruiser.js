@@ -29,7 +29,7 @@ const rules = [
   {
     name: 'source-does-not-import-dev-or-test-code',
     from: { path: '^apps/(mobile|server)/(src/|index\\.js)', pathNot: TEST_FILE },
-    to: { path: ['^apps/[^/]+/(dev|test)/', '^test/', TEST_FILE] },
+    to: { path: ['^apps/[^/]+/(dev|test)/', '^(benchmarks|test)/', TEST_FILE] },
   },
   {
     name: 'screens-do-not-import-native-implementations',

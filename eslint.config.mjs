@@ -23,8 +23,9 @@ export default defineConfig(
     rules: { '@typescript-eslint/consistent-type-imports': 'error' },
   },
   {
-    files: ['{apps,packages}/*/{src,dev}/**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    files: ['{apps,packages}/*/{src,dev}/**/*.{ts,tsx}', 'benchmarks/src/**/*.ts'],
+    // The types of node-gtfs are installed only by `npm run benchmark`.
+    ignores: [...TEST_FILES, 'benchmarks/src/peer/**'],
     extends: [typescript.configs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

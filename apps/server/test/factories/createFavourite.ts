@@ -1,8 +1,8 @@
-import { formatTripPattern } from '@departure-tracker/domain';
+import { type Favourite, formatTripPattern } from '@departure-tracker/domain';
 
 /** Defaults to train 1000, the 08:00 from Oakville to Union, Monday to Friday. */
 export function createFavourite(overrides = {}) {
-  const favourite = {
+  const favourite: Omit<Favourite, 'tripPattern'> = {
     id: '00000000-0000-4000-8000-000000000001',
     originId: 'OA',
     destId: 'UN',

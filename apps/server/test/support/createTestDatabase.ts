@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import { getDevDatabaseUrl } from '../../dev/getDevDatabaseUrl';
 import { createDatabase } from '../../src/database/createDatabase';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
 import { withMaintenanceDatabase } from '../../src/database/withMaintenanceDatabase';
 
-function executeStatement(statement) {
+function executeStatement(statement: RawBuilder<unknown>) {
   return withMaintenanceDatabase(getDevDatabaseUrl('postgres'), (database) =>
     statement.execute(database),
   );

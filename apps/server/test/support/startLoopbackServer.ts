@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
 /** Starts an HTTP server on a free port. `url` has no trailing slash. */
 export async function startLoopbackServer(handleRequest: RequestListener) {
@@ -11,5 +12,5 @@ export async function startLoopbackServer(handleRequest: RequestListener) {
     await once(server, 'close');
   }
 
-  return { url: `http://127.0.0.1:${server.address().port}`, close };
+  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, close };
 }
