@@ -35,6 +35,18 @@ it('selects every rider until the riders have been read', () => {
   expect(selection).toMatchObject(ALL_LEAD_TIMES);
 });
 
+it('reads no rider of a run that had arrived on time when it was first seen', () => {
+  const selection = findDueSelection('08:46', NO_DISRUPTION);
+
+  expect(selection).toBeUndefined();
+});
+
+it('reads every rider of a run that had arrived 16 minutes late when it was first seen', () => {
+  const selection = findDueSelection('08:46', delayTrip(16));
+
+  expect(selection).toMatchObject(ALL_LEAD_TIMES);
+});
+
 it('selects only the lead times for which a push is due', () => {
   run.replaceCohorts(ALL_LEAD_TIMES, [
     createRider({ leadMin: 30 }),

@@ -1,4 +1,4 @@
-import { LEAD_MIN } from '@departure-tracker/domain';
+import { ACCESS_TIME_MIN, LEAD_MIN } from '@departure-tracker/domain';
 
 import { resolveLiveJourney } from '../../journeys/resolveLiveJourney';
 import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
@@ -14,6 +14,19 @@ export interface RiderSelection {
   fromLeadMin: number;
   toLeadMin: number;
 }
+
+/** After a run's scheduled arrival, a push that is due for any rider is due for this one. */
+const FULLY_SUBSCRIBED_RIDER: Rider = {
+  notificationsOn: true,
+  leadMin: LEAD_MIN.max,
+  sentEntries: [],
+  daysOfWeek: [0, 1, 2, 3, 4, 5, 6],
+  alertsOn: true,
+  guaranteeAlertsOn: true,
+  departureReminderOn: true,
+  platformChangeOn: true,
+  accessTimeMin: ACCESS_TIME_MIN.min,
+};
 
 /** Riders with one key form a cohort: at any time, a push is due for all of them or for none. */
 function getCohortKey(rider: Rider, journey: ScheduledJourney): string {
@@ -54,24 +67,21 @@ export class FavouriteRun {
     readonly journey: ScheduledJourney,
   ) {}
 
-  /** Finds the riders to read from PostgreSQL: all at first, then those for whom a push is due. */
+  /**
+   * Finds the riders to read from PostgreSQL: all at first, then those for whom a push is due. A
+   * run that is first seen after its scheduled arrival is read only if a push can be due.
+   */
   findDueSelection(context: RuleContext): RiderSelection | undefined {
     if (!this.cohortRiders) {
-      return { run: this, fromLeadMin: LEAD_MIN.min, toLeadMin: LEAD_MIN.max };
+      const canPushBeDue =
+        context.state.nowMs <= this.journey.arrivalMs ||
+        this.listDueRiders([FULLY_SUBSCRIBED_RIDER], context).length > 0;
+      return canPushBeDue
+        ? { run: this, fromLeadMin: LEAD_MIN.min, toLeadMin: LEAD_MIN.max }
+        : undefined;
     }
-    const { state } = context;
-    const isPastArrival = state.nowMs > this.journey.arrivalMs;
-    const liveEntries = isPastArrival ? listLiveEntries(this.journey, state.snapshot) : undefined;
-    if (liveEntries && this.settledEntries?.every((entry, index) => entry === liveEntries[index])) {
-      return undefined;
-    }
-
-    const liveJourney = resolveLiveJourney(this.journey, state);
-    const dueRiders = this.cohortRiders.filter(
-      (rider) => listFavouriteNotifications(liveJourney, rider, context).length > 0,
-    );
+    const dueRiders = this.listDueRiders(this.cohortRiders, context);
     if (dueRiders.length === 0) {
-      this.settledEntries = liveEntries;
       return undefined;
     }
     const leadMins = new Set(dueRiders.map((rider) => rider.leadMin));
@@ -87,5 +97,23 @@ export class FavouriteRun {
       riders.map((rider) => [getCohortKey(rider, this.journey), rider]),
     );
     this.cohortRiders = [...unselectedRiders, ...ridersByCohortKey.values()];
+  }
+
+  private listDueRiders(riders: readonly Rider[], context: RuleContext): Rider[] {
+    const { state } = context;
+    const isPastArrival = state.nowMs > this.journey.arrivalMs;
+    const liveEntries = isPastArrival ? listLiveEntries(this.journey, state.snapshot) : undefined;
+    if (liveEntries && this.settledEntries?.every((entry, index) => entry === liveEntries[index])) {
+      return [];
+    }
+
+    const liveJourney = resolveLiveJourney(this.journey, state);
+    const dueRiders = riders.filter(
+      (rider) => listFavouriteNotifications(liveJourney, rider, context).length > 0,
+    );
+    if (dueRiders.length === 0) {
+      this.settledEntries = liveEntries;
+    }
+    return dueRiders;
   }
 }
