@@ -65,6 +65,8 @@ export interface Timetable extends ServiceDateRange {
   stationsByStopId: ReadonlyMap<string, Station>;
   lines: readonly Line[];
   linesByRouteId: ReadonlyMap<string, Line>;
+  /** Routes that are neither rail nor bus, such as ferries. Their trips are not imported. */
+  omittedRouteIds: readonly string[];
   services: readonly Service[];
   patternsByStationId: ReadonlyMap<string, readonly StopPattern[]>;
 }

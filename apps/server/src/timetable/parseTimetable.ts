@@ -23,14 +23,14 @@ export async function parseTimetable(archive: Buffer, region: RegionConfig): Pro
   const gtfsArchive = new GtfsArchive(await listZipEntries(archive));
   const timeZone = await readTimeZone(gtfsArchive);
   const stopsById = await readStops(gtfsArchive);
-  const linesByRouteId = await readLines(gtfsArchive, region.corridors);
+  const routes = await readLines(gtfsArchive, region.corridors);
   const calendarsByServiceId = await readCalendars(gtfsArchive);
-  const tripsById = await readTrips(gtfsArchive, linesByRouteId, calendarsByServiceId);
-  const { stopTimeTable, stopsByMode } = await readStopTimes(gtfsArchive, tripsById, stopsById);
+  const trips = await readTrips(gtfsArchive, routes, calendarsByServiceId);
+  const { stopTimeTable, stopsByMode } = await readStopTimes(gtfsArchive, trips, stopsById);
 
   const stationsByStopId = buildStations(stopsById.values(), stopsByMode, region);
   const patternPool = new StopPatternPool(stationsByStopId);
-  const services = buildServices(tripsById.values(), stopTimeTable, patternPool);
+  const services = buildServices(trips.tripsById.values(), stopTimeTable, patternPool);
 
   const serviceDateRange = findServiceDateRange(services.map((service) => service.calendar));
   if (!serviceDateRange) {
@@ -47,8 +47,9 @@ export async function parseTimetable(archive: Buffer, region: RegionConfig): Pro
     hubStationId: hubStation.id,
     stations: [...new Set(stationsByStopId.values())],
     stationsByStopId,
-    lines: [...new Set(linesByRouteId.values())],
-    linesByRouteId,
+    lines: [...new Set(routes.linesByRouteId.values())],
+    linesByRouteId: routes.linesByRouteId,
+    omittedRouteIds: [...routes.omittedRouteIds],
     services,
     patternsByStationId: patternPool.groupPatternsByStation(),
   };

@@ -1,4 +1,4 @@
-import { createSchedule } from '../factories/createSchedule';
+import { createSchedule, createTimetable } from '../factories/createSchedule';
 
 const TRIP = { id: 'A', lineId: 'LW', stops: 'OA 08:00, UN 08:30' };
 /** 200 m from Oakville GO, whose own bus stop 00137 is 61 m from it. */
@@ -181,5 +181,30 @@ describe('trips', () => {
     const trips = await listTrips({ trips: [trip, { ...trip, id: 'B', ...difference }] });
 
     expect(trips[1]).toMatchObject(expectedTrip);
+  });
+});
+
+describe('a ferry route', () => {
+  const gtfsOptions = {
+    routes: [{ id: 'F', name: 'Island Ferry', type: 4 }],
+    stops: [{ id: 'island', name: 'Island Dock', lat: 43.62, lon: -79.37 }],
+    trips: [{ id: 'ferry', lineId: 'F', stops: 'UN 08:00, island 08:15' }, TRIP],
+    files: { 'frequencies.txt': [{ trip_id: 'ferry', headway_secs: 600 }] },
+  };
+
+  it('has its trips omitted, even frequency-based ones, and the other trips kept', async () => {
+    expect(await listTrips(gtfsOptions)).toMatchObject([{ id: 'A' }]);
+  });
+
+  it('has no station where only ferries call', async () => {
+    const schedule = await createSchedule(gtfsOptions);
+
+    expect(schedule.findStation('island')).toBeUndefined();
+  });
+
+  it('is reported in omittedRouteIds', async () => {
+    const { omittedRouteIds } = await createTimetable(gtfsOptions);
+
+    expect(omittedRouteIds).toEqual(['F']);
   });
 });

@@ -41,7 +41,7 @@ describe('an invalid field', () => {
     ['stops.txt', 'location_type', '5', 'must be from 0 to 4'],
     ['stops.txt', 'parent_station', 'XX', 'must be defined in stops.txt'],
     ['stops.txt', 'parent_station', 'UN', 'must link location_type 0 to location_type 1'],
-    ['routes.txt', 'route_type', '4', 'must be a rail or bus type'],
+    ['routes.txt', 'route_type', '13', 'must be a basic or extended route type'],
     ['routes.txt', 'route_color', 'red', 'must be six hexadecimal digits'],
     ['calendar.txt', 'monday', 'yes', 'must be 0 or 1'],
     ['calendar.txt', 'start_date', '2026-10-01', 'must be a date in the form YYYYMMDD'],

@@ -15,22 +15,31 @@ const colourSchema = z
   .toUpperCase()
   .regex(/^[0-9A-F]{6}$/, 'must be six hexadecimal digits');
 
-function parseMode(row: GtfsRow): Mode {
-  const mode = findMode(Number(row.getText('route_type')));
-  if (!mode) {
-    throw row.createError('route_type', 'must be a rail or bus type');
-  }
-  return mode;
+const BASIC_ROUTE_TYPES = [0, 1, 2, 3, 4, 5, 6, 7, 11, 12];
+
+function isRouteType(value: number): boolean {
+  const isExtendedType = Number.isInteger(value) && value >= 100 && value <= 1799;
+  return isExtendedType || BASIC_ROUTE_TYPES.includes(value);
 }
 
-function parseLine(row: GtfsRow, corridors: RegionConfig['corridors']): Line {
+const routeTypeSchema = z
+  .string()
+  .transform(Number)
+  .refine(isRouteType, 'must be a basic or extended route type');
+
+export interface GtfsRoutes {
+  linesByRouteId: Map<string, Line>;
+  omittedRouteIds: Set<string>;
+}
+
+function parseLine(row: GtfsRow, mode: Mode, corridors: RegionConfig['corridors']): Line {
   // A route_id can change with each schedule period, which would invalidate saved favourites.
   const id = row.findValue('route_short_name', idSchema) ?? row.getText('route_id');
   return {
     id,
     name: row.findValue('route_long_name', nameSchema) ?? id,
     corridor: corridors.find((corridor) => corridor.lineIds.includes(id))?.name ?? id,
-    mode: parseMode(row),
+    mode,
     colour: `#${row.findValue('route_color', colourSchema) ?? DEFAULT_COLOUR}`,
   };
 }
@@ -39,12 +48,18 @@ function parseLine(row: GtfsRow, corridors: RegionConfig['corridors']): Line {
 export async function readLines(
   archive: GtfsArchive,
   corridors: RegionConfig['corridors'],
-): Promise<Map<string, Line>> {
+): Promise<GtfsRoutes> {
   const linesByRouteId = new Map<string, Line>();
   const linesById = new Map<string, Line>();
+  const omittedRouteIds = new Set<string>();
   await archive.readRows('routes.txt', ['route_id', 'route_type'], (row) => {
     const routeId = row.getUniqueId('route_id', linesByRouteId);
-    const parsedLine = parseLine(row, corridors);
+    const mode = findMode(row.getValue('route_type', routeTypeSchema));
+    if (!mode) {
+      omittedRouteIds.add(routeId);
+      return;
+    }
+    const parsedLine = parseLine(row, mode, corridors);
     const line = linesById.get(parsedLine.id) ?? parsedLine;
     if (line.mode !== parsedLine.mode) {
       throw row.createError('route_short_name', 'must not name both a train and a bus route');
@@ -52,5 +67,5 @@ export async function readLines(
     linesById.set(line.id, line);
     linesByRouteId.set(routeId, line);
   });
-  return linesByRouteId;
+  return { linesByRouteId, omittedRouteIds };
 }

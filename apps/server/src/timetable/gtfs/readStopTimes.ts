@@ -6,7 +6,7 @@ import { GtfsError } from './GtfsError';
 import type { GtfsRow } from './GtfsRow';
 import { MAX_STOPS_PER_TRIP } from './limits';
 import type { GtfsStop } from './readStops';
-import type { GtfsTrip } from './readTrips';
+import type { GtfsTrip, GtfsTrips } from './readTrips';
 import { BLANK_TIME, type GtfsStopTime, StopTimeTable } from './StopTimeTable';
 
 const REQUIRED_COLUMNS = ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'];
@@ -84,7 +84,7 @@ function validateCompleteness(stopCountsByTrip: Uint16Array): void {
 /** Reads stop_times.txt, and collects the stops at which each mode calls. */
 export async function readStopTimes(
   archive: GtfsArchive,
-  tripsById: ReadonlyMap<string, GtfsTrip>,
+  { tripsById, omittedTripIds }: GtfsTrips,
   stopsById: ReadonlyMap<string, GtfsStop>,
 ): Promise<{ stopTimeTable: StopTimeTable; stopsByMode: Record<Mode, Set<GtfsStop>> }> {
   const stopTimeTable = new StopTimeTable(tripsById.size, [...stopsById.values()]);
@@ -92,8 +92,12 @@ export async function readStopTimes(
   const stopCountsByTrip = new Uint16Array(tripsById.size);
   let trip: GtfsTrip | undefined;
   await archive.readRows('stop_times.txt', REQUIRED_COLUMNS, (row) => {
+    const tripId = row.getText('trip_id');
     // The rows of a trip are usually adjacent, and a comparison is cheaper than a lookup.
-    if (trip?.id !== row.getText('trip_id')) {
+    if (trip?.id !== tripId) {
+      if (omittedTripIds.has(tripId)) {
+        return;
+      }
       trip = row.getReference('trip_id', tripsById, 'trips.txt');
     }
     const stopCount = getItem(stopCountsByTrip, trip.index) + 1;

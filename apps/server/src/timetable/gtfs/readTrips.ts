@@ -4,6 +4,7 @@ import { getOrInsert } from '../../collections/getOrInsert';
 import type { ServiceCalendar } from '../ServiceCalendar';
 import type { GtfsArchive } from './GtfsArchive';
 import { nameSchema } from './nameSchema';
+import type { GtfsRoutes } from './readLines';
 
 export interface GtfsTrip {
   /** Counts the rows of trips.txt from 0. */
@@ -16,24 +17,42 @@ export interface GtfsTrip {
   blockId: string | undefined;
 }
 
+export interface GtfsTrips {
+  tripsById: Map<string, GtfsTrip>;
+  /** The trips of omitted routes. */
+  omittedTripIds: Set<string>;
+}
+
+/** Ignoring frequencies.txt would show each repeating trip once, at the wrong time. */
+async function refuseFrequencies(
+  archive: GtfsArchive,
+  omittedTripIds: ReadonlySet<string>,
+): Promise<void> {
+  if (archive.hasFile('frequencies.txt')) {
+    await archive.readRows('frequencies.txt', ['trip_id'], (row) => {
+      if (!omittedTripIds.has(row.getText('trip_id'))) {
+        throw row.createError('trip_id', 'is a frequency-based trip, which is not supported');
+      }
+    });
+  }
+}
+
 /** Reads trips.txt by `trip_id`. */
 export async function readTrips(
   archive: GtfsArchive,
-  linesByRouteId: ReadonlyMap<string, Line>,
+  { linesByRouteId, omittedRouteIds }: GtfsRoutes,
   calendarsByServiceId: ReadonlyMap<string, ServiceCalendar>,
-): Promise<Map<string, GtfsTrip>> {
-  if (archive.hasFile('frequencies.txt')) {
-    // Ignoring the file would show each repeating trip once, at the wrong time.
-    await archive.readRows('frequencies.txt', ['trip_id'], (row) => {
-      throw row.createError('trip_id', 'is a frequency-based trip, which is not supported');
-    });
-  }
-
+): Promise<GtfsTrips> {
   const tripsById = new Map<string, GtfsTrip>();
+  const omittedTripIds = new Set<string>();
   // Thousands of trips share each headsign, which is parsed and stored once.
   const headsignsByText = new Map<string | undefined, string | undefined>();
   await archive.readRows('trips.txt', ['route_id', 'service_id', 'trip_id'], (row) => {
     const id = row.getUniqueId('trip_id', tripsById);
+    if (omittedRouteIds.has(row.getText('route_id'))) {
+      omittedTripIds.add(id);
+      return;
+    }
     tripsById.set(id, {
       index: tripsById.size,
       id,
@@ -50,5 +69,6 @@ export async function readTrips(
       blockId: row.findText('block_id'),
     });
   });
-  return tripsById;
+  await refuseFrequencies(archive, omittedTripIds);
+  return { tripsById, omittedTripIds };
 }

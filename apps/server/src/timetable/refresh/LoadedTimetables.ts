@@ -60,7 +60,14 @@ export class LoadedTimetables {
     if (versions.join() !== previousVersions.join()) {
       const schedule = buildSchedule(this.timetables);
       store.setSchedule(schedule);
-      logger.info({ versions, lastServiceDate: schedule.lastServiceDate }, 'Timetable loaded');
+      logger.info(
+        {
+          versions,
+          lastServiceDate: schedule.lastServiceDate,
+          omittedRouteIds: newest.omittedRouteIds,
+        },
+        'Timetable loaded',
+      );
     }
   }
 
