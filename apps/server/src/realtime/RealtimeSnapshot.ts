@@ -34,7 +34,7 @@ export interface RunPrediction {
 
 export interface RunCancellation {
   isCancelled: boolean;
-  skippedStationIds: readonly string[];
+  skippedStopIds: readonly string[];
 }
 
 export interface PlatformAssignment {

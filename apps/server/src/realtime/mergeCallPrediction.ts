@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@departure-tracker/domain';
 
 import type { Call } from '../timetable/Timetable';
+import { isDelayed } from './isDelayed';
 import type { CallReport, DelayReport } from './listCallReports';
 import type { CallPrediction } from './RealtimeSnapshot';
 
@@ -28,6 +29,8 @@ interface CallContext {
   call: Call;
   runStartMs: number;
   times: ResponseTimes;
+  /** The run should have started, but the response reports none of its calls. */
+  isRunMissing: boolean;
 }
 
 /** Combines what is known about a call with a new report. Returns `previous` when it is unchanged. */
@@ -88,7 +91,7 @@ function mergeDelay(
  */
 function mergeAbsence(
   previous: CallPrediction,
-  { call, runStartMs, times }: CallContext,
+  { call, runStartMs, times, isRunMissing }: CallContext,
 ): CallPrediction {
   if (!previous.isListed) {
     return previous;
@@ -97,17 +100,20 @@ function mergeAbsence(
     runStartMs + (call.arrivalOffsetSeconds + (previous.arrivalDelaySeconds ?? 0)) * SECOND_MS;
   const wasDue = isObservable(arrivalMs, times.previousTimestampMs, times.nowMs);
   const isArrivalObserved = previous.isArrivalObserved || (wasDue && !previous.isSkipped);
+  const retained = { ...previous, isArrivalObserved, isListed: false };
+  if (isRunMissing && isDelayed(previous.departureDelaySeconds)) {
+    // By its scheduled times, a delayed run would have passed stops where riders still wait for it.
+    return retained;
+  }
   const hasPassed = isArrivalObserved || wasDue || arrivalMs <= times.timestampMs;
   if (!hasPassed) {
     return NO_PREDICTION;
   }
-
   // After a long dwell time, the departure can still be well ahead.
   const departureMs =
     runStartMs + (call.departureOffsetSeconds + (previous.departureDelaySeconds ?? 0)) * SECOND_MS;
   const isDepartureAhead = departureMs - times.timestampMs > OBSERVATION_WINDOW_MS;
-  const departureDelaySeconds = isDepartureAhead ? null : previous.departureDelaySeconds;
-  return { ...previous, departureDelaySeconds, isArrivalObserved, isListed: false };
+  return isDepartureAhead ? { ...retained, departureDelaySeconds: null } : retained;
 }
 
 function isObservable(arrivalMs: number, seenAtMs: number, nowMs: number): boolean {

@@ -33,8 +33,7 @@ export function mergeCancellations(
       findRunUnderWay(schedule, tripNumber, timestampMs) ??
       schedule.findServiceDay(listDate)?.listRunsByTripNumber(tripNumber)[0];
     if (run) {
-      const skippedStationIds = listSkippedStationIds(run, new Set(skippedStopIds));
-      cancellationsByRunKey.set(run.key, { isCancelled, skippedStationIds });
+      cancellationsByRunKey.set(run.key, { isCancelled, skippedStopIds });
     }
   }
   const unmatchedCount = entities.length - cancellationsByRunKey.size;
@@ -62,11 +61,4 @@ function findRunUnderWay(
 ): ScheduledRun | undefined {
   const run = findRunByTripNumber(schedule, tripNumber, timeMs);
   return run && run.startMs <= timeMs && timeMs <= getRunEndMs(run) ? run : undefined;
-}
-
-/** A call that merges several stops is skipped when the stop that gives it its times is. */
-function listSkippedStationIds(run: ScheduledRun, skippedStopIds: ReadonlySet<string>): string[] {
-  const { patternStops, calls } = run.trip.pattern;
-  const skippedFlags = patternStops.map(({ stopId }) => skippedStopIds.has(stopId));
-  return calls.filter((call) => skippedFlags[call.patternStopIndex]).map((call) => call.stationId);
 }

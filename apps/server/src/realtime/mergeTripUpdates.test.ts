@@ -108,11 +108,18 @@ describe('stops and runs that leave the feed', () => {
     expect(getCallPrediction(state, 'UN').arrivalDelaySeconds).toBe(960);
   });
 
-  it('withdraws the prediction of a future stop when the run disappears', () => {
-    const state = replayPolls({ '08:20': [createDelayFrom('UN', 0)], '08:21': [] });
+  it.each([
+    ['withdraws a delay of 4 minutes', '08:21', 4, null],
+    ['retains a delay of 5 minutes', '08:21', 5, 300],
+    ['withdraws a delay of 5 minutes', '07:59', 5, null],
+  ])(
+    '%s at a future stop when the 08:00 run disappears at %s',
+    (_result, dropTime, delayMin, expectedDelaySeconds) => {
+      const state = replayPolls({ '07:58': [createDelayFrom('UN', delayMin)], [dropTime]: [] });
 
-    expect(getCallPrediction(state, 'UN').arrivalDelaySeconds).toBeNull();
-  });
+      expect(getCallPrediction(state, 'UN').arrivalDelaySeconds).toBe(expectedDelaySeconds);
+    },
+  );
 
   it('withdraws only the departure when the run disappears during a long dwell time', () => {
     const state = replayPolls({ '08:09': [createDelayFrom('CL', 0)], '08:10': [] });

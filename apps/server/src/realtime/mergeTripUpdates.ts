@@ -96,11 +96,13 @@ function mergeCalls(
   reports: readonly CallReport[],
   times: ResponseTimes,
 ): CallPrediction[] {
+  const isRunMissing =
+    run.startMs < times.timestampMs && reports.every(({ kind }) => kind === 'absent');
   return run.trip.pattern.calls.map((call, callIndex) =>
     mergeCallPrediction(
       previous?.calls[callIndex] ?? NO_PREDICTION,
       reports[callIndex] ?? { kind: 'absent' },
-      { call, runStartMs: run.startMs, times },
+      { call, runStartMs: run.startMs, times, isRunMissing },
     ),
   );
 }

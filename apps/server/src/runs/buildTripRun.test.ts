@@ -90,6 +90,29 @@ describe('status', () => {
     expect(getTripRun(state).delayMin).toBe(delayMin);
   });
 
+  it('takes delayMin from the stop after a skipped next stop', () => {
+    const stopTimeUpdates = [
+      { stopId: 'UN', scheduleRelationship: 'SCHEDULED', departure: { delaySeconds: 360 } },
+      { stopId: 'CL', scheduleRelationship: 'SKIPPED' },
+    ];
+    const tripUpdates = [createTripUpdate({ tripId: '1000', stopTimeUpdates })];
+
+    const state = createStateAt('08:10', { tripUpdates });
+
+    expect(getTripRun(state)).toMatchObject({ status: 'delayed', delayMin: 6 });
+  });
+
+  it.each([
+    ['scheduled', '08:10', 'UN'],
+    ['completed', '08:25', 'OA'],
+  ])('is %s at %s for a run that is shortened by skipping %s', (status, clockTime, stopId) => {
+    const tripUpdates = [createSkippedStop({ tripId: '1000', stopId })];
+
+    const state = createStateAt(clockTime, { tripUpdates });
+
+    expect(getTripRun(state).status).toBe(status);
+  });
+
   it('keeps a delay visible after the feed fails', () => {
     const state = failFeed(createStateAt('07:40', createDelayFeeds(12)), toInstant('07:50'));
 
@@ -131,6 +154,28 @@ describe('stops', () => {
     const state = createStateAt('08:33', createDelayFeeds(3));
 
     expect(getTripRun(state).stops[2].hasArrived).toBe(true);
+  });
+
+  it('does not set hasArrived at a cancelled stop for which trip updates give a time', () => {
+    const cancellations = [{ tripNumber: '1000', isCancelled: false, skippedStopIds: ['OA'] }];
+
+    const state = createStateAt('08:33', { ...createDelayFeeds(3), cancellations });
+
+    expect(getTripRun(state).stops[2].hasArrived).toBe(false);
+  });
+
+  it('marks only the cancelled stop of a station at which the run calls twice', async () => {
+    const stops = '00137 08:00, CL 08:05, OA 08:10, BO 08:20';
+    const loopSchedule = await createSchedule({ trips: [{ ...TRIP, lineId: '18', stops }] });
+    const run = loopSchedule.findServiceDay(MONDAY).findRun('1000');
+    const cancellations = [{ tripNumber: '1000', isCancelled: false, skippedStopIds: ['00137'] }];
+
+    const tripRun = buildTripRun(
+      run,
+      createState(loopSchedule, toInstant('07:50'), { cancellations }),
+    );
+
+    expect(tripRun.stops.map((stop) => stop.skipped)).toEqual([true, false, false, false]);
   });
 
   it('does not set hasArrived when only the scheduled time has passed', () => {
@@ -251,6 +296,15 @@ describe('a run that the hub still lists after its departure time', () => {
     const state = advanceState(onTimeState, toInstant('08:01'), createHubFeeds('7'));
 
     expect(getTripRun(state).stops[0].predDep).toBeNull();
+  });
+
+  it.each([
+    ['08:04:59', toInstant('08:00')],
+    ['08:05', null],
+  ])('at %s, with trip updates that still say 08:00, has predDep %s', (clockTime, predDep) => {
+    const state = createStateAt(clockTime, { ...createDelayFeeds(0), ...createHubFeeds('7') });
+
+    expect(getTripRun(state).stops[0].predDep).toBe(predDep);
   });
 
   it('keeps a delay that has left the feed', () => {

@@ -4,17 +4,17 @@ import type { ScheduledRun } from '../timetable/Schedule';
 import type { TransitState } from '../transit/TransitState';
 import { buildRunSummary } from './buildRunSummary';
 import { buildStopTime } from './buildStopTime';
+import { getProgress } from './getProgress';
+import { getRunState } from './getRunState';
 import { getVehicleId } from './getVehicleId';
-import { resolveLiveCall } from './resolveLiveCall';
+import { listLiveCalls } from './resolveLiveCall';
 import { resolveLiveRun } from './resolveLiveRun';
-import { getNextCall, getRunProgress } from './runProgress';
 
 export function buildTripRun(run: ScheduledRun, state: TransitState): TripRun {
   const liveRun = resolveLiveRun(run, state);
-  return Object.assign(buildRunSummary(run, getRunProgress(getNextCall(liveRun))), {
-    stops: run.trip.pattern.calls.map((_call, callIndex) =>
-      buildStopTime(resolveLiveCall(liveRun, callIndex)),
-    ),
+  const liveCalls = listLiveCalls(liveRun);
+  return Object.assign(buildRunSummary(run, getProgress(getRunState(liveCalls))), {
+    stops: liveCalls.map(buildStopTime),
     vehicleId: getVehicleId(liveRun),
   });
 }

@@ -12,6 +12,7 @@ beforeAll(async () => {
       { id: 'second', stops: 'UN 08:40, OA 09:10' },
       { id: 'third', stops: 'OA 09:15, UN 09:45' },
       { id: 'fourth', stops: 'EX 09:50, OA 10:10' },
+      { id: 'overlapping', stops: 'OA 10:00, UN 10:30' },
     ].map((trip) => ({ ...trip, lineId: 'LW', blockId: 'block' })),
   });
 });
@@ -68,4 +69,10 @@ it('returns null when the previous run is cancelled', () => {
   const cancellations = [{ tripNumber: 'first', isCancelled: true, skippedStopIds: [] }];
 
   expect(getEstimate('second', { tripUpdates, cancellations })).toBeNull();
+});
+
+it('returns null for a run that is scheduled to leave before the previous run ends', () => {
+  const tripUpdates = [createDelay({ tripId: 'fourth', delayMin: 0 })];
+
+  expect(getEstimate('overlapping', { tripUpdates })).toBeNull();
 });

@@ -26,7 +26,10 @@ export function estimateDelaySeconds(run: ScheduledRun, snapshot: RealtimeSnapsh
     return null;
   }
   const inboundIndex = getLastCallIndex(previousRun);
-  if (getCall(previousRun, inboundIndex).stationId !== getCall(run, 0).stationId) {
+  const layoverMs =
+    getScheduledDepartureMs(run, 0) - getScheduledArrivalMs(previousRun, inboundIndex);
+  // Runs that overlap are not one vehicle, although some timetables give them one block_id.
+  if (layoverMs < 0 || getCall(previousRun, inboundIndex).stationId !== getCall(run, 0).stationId) {
     return null;
   }
   const inboundDelaySeconds =
@@ -35,8 +38,6 @@ export function estimateDelaySeconds(run: ScheduledRun, snapshot: RealtimeSnapsh
   if (inboundDelaySeconds === null || isRunCancelled(previousRun, snapshot)) {
     return null;
   }
-  const layoverMs =
-    getScheduledDepartureMs(run, 0) - getScheduledArrivalMs(previousRun, inboundIndex);
   const delaySeconds = inboundDelaySeconds - layoverMs / SECOND_MS;
   return delaySeconds > 0 ? delaySeconds : null;
 }

@@ -1,9 +1,11 @@
-import { DELAYED_THRESHOLD_MIN, type RunSummary, type TripStatus } from '@departure-tracker/domain';
+import type { RunSummary, TripStatus } from '@departure-tracker/domain';
+
+import { isDelayed } from '../realtime/isDelayed';
 
 /** The status and delay of a section of a run: a board row's stop, a leg or the whole run. */
 export type Progress = Pick<RunSummary, 'status' | 'delayMin'>;
 
-interface SectionState {
+export interface SectionState {
   isCancelled: boolean;
   hasStarted: boolean;
   isCompleted: boolean;
@@ -11,14 +13,14 @@ interface SectionState {
   delaySeconds: number | null;
 }
 
-function getTripStatus(section: SectionState, delayMin: number): TripStatus {
+function getTripStatus(section: SectionState): TripStatus {
   if (section.isCancelled) {
     return 'cancelled';
   }
   if (section.isCompleted) {
     return 'completed';
   }
-  if (delayMin >= DELAYED_THRESHOLD_MIN) {
+  if (isDelayed(section.delaySeconds)) {
     return 'delayed';
   }
   return section.hasStarted ? 'running' : 'scheduled';
@@ -26,5 +28,5 @@ function getTripStatus(section: SectionState, delayMin: number): TripStatus {
 
 export function getProgress(section: SectionState): Progress {
   const delayMin = Math.max(0, Math.floor((section.delaySeconds ?? 0) / 60));
-  return { status: getTripStatus(section, delayMin), delayMin };
+  return { status: getTripStatus(section), delayMin };
 }

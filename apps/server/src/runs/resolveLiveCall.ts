@@ -1,10 +1,12 @@
-import { DELAYED_THRESHOLD_MIN, SECOND_MS } from '@departure-tracker/domain';
+import { SECOND_MS } from '@departure-tracker/domain';
 
+import { isDelayed } from '../realtime/isDelayed';
 import type { CallPrediction } from '../realtime/RealtimeSnapshot';
 import {
   getCall,
   getScheduledArrivalMs,
   getScheduledDepartureMs,
+  getStopId,
 } from '../timetable/scheduledCalls';
 import type { Call } from '../timetable/Timetable';
 import type { LiveRun } from './resolveLiveRun';
@@ -28,31 +30,41 @@ export interface LiveCall {
   hasDeparted: boolean;
 }
 
+/** A held run is not on time once trip updates have dropped it, or once it is 5 minutes overdue. */
+function isVoidedByHold(
+  prediction: CallPrediction,
+  { run, heldCallIndex, nowMs }: LiveRun,
+): boolean {
+  const overdueSeconds = (nowMs - getScheduledDepartureMs(run, heldCallIndex)) / SECOND_MS;
+  const isOnTime = !isDelayed(prediction.departureDelaySeconds);
+  return isOnTime && (!prediction.isListed || isDelayed(overdueSeconds));
+}
+
 /** Finds the call's prediction, unless another feed has made it void. */
 function findValidPrediction(liveRun: LiveRun, callIndex: number): CallPrediction | undefined {
   const prediction = liveRun.prediction?.calls[callIndex];
-  if (liveRun.isCancelled) {
-    return prediction?.isArrivalObserved ? prediction : undefined;
+  if (!prediction) {
+    return undefined;
   }
-  // A held train can leave the trip updates. Its last delay stays, but it is no longer on time.
-  const isRetainedAtHold = callIndex === liveRun.heldCallIndex && !prediction?.isListed;
-  const isDelayed = (prediction?.departureDelaySeconds ?? 0) >= DELAYED_THRESHOLD_MIN * 60;
-  return isRetainedAtHold && !isDelayed ? undefined : prediction;
+  const isVoid = liveRun.isCancelled
+    ? !prediction.isArrivalObserved
+    : callIndex === liveRun.heldCallIndex && isVoidedByHold(prediction, liveRun);
+  return isVoid ? undefined : prediction;
 }
 
 export function resolveLiveCall(liveRun: LiveRun, callIndex: number): LiveCall {
   const { run, nowMs, isCancelled, estimatedDelaySeconds, heldCallIndex } = liveRun;
   const call = getCall(run, callIndex);
   const prediction = findValidPrediction(liveRun, callIndex);
-  const isArrivalObserved = prediction?.isArrivalObserved ?? false;
+  const isSkippedInFeeds =
+    prediction?.isSkipped === true ||
+    liveRun.cancellation?.skippedStopIds.includes(getStopId(run, call)) === true;
+  const isArrivalObserved = prediction?.isArrivalObserved === true && !isSkippedInFeeds;
   const arrivalDelaySeconds = prediction?.arrivalDelaySeconds ?? estimatedDelaySeconds;
   const departureDelaySeconds = prediction?.departureDelaySeconds ?? estimatedDelaySeconds;
   const arrivalMs = getScheduledArrivalMs(run, callIndex) + (arrivalDelaySeconds ?? 0) * SECOND_MS;
   const departureMs =
     getScheduledDepartureMs(run, callIndex) + (departureDelaySeconds ?? 0) * SECOND_MS;
-  const isSkippedInFeeds =
-    prediction?.isSkipped === true ||
-    liveRun.cancellation?.skippedStationIds.includes(call.stationId) === true;
 
   return {
     liveRun,
@@ -72,4 +84,10 @@ export function resolveLiveCall(liveRun: LiveRun, callIndex: number): LiveCall {
 /** Equals `departureMs`, except that a run held past that time leaves now at the earliest. */
 export function getEarliestDepartureMs({ liveRun, departureMs, hasDeparted }: LiveCall): number {
   return hasDeparted ? departureMs : Math.max(departureMs, liveRun.nowMs);
+}
+
+export function listLiveCalls(liveRun: LiveRun): LiveCall[] {
+  return liveRun.run.trip.pattern.calls.map((_call, callIndex) =>
+    resolveLiveCall(liveRun, callIndex),
+  );
 }

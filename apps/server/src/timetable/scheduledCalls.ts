@@ -10,6 +10,11 @@ export function getCall(run: ScheduledRun, callIndex: number): Call {
   return getItem(run.trip.pattern.calls, callIndex);
 }
 
+/** Of the stops that a call merges, returns the one that gives it its times. */
+export function getStopId(run: ScheduledRun, call: Call): string {
+  return getItem(run.trip.pattern.patternStops, call.patternStopIndex).stopId;
+}
+
 export function getLastCallIndex(run: ScheduledRun): number {
   return run.trip.pattern.calls.length - 1;
 }
