@@ -11,6 +11,8 @@ import type { ScheduledRun } from '../timetable/Schedule';
 export interface AlertScope {
   runs: readonly ScheduledRun[];
   stationIds: readonly string[];
+  /** A board shows each alert about its station, also while the alert's line has no run there. */
+  isBoard: boolean;
 }
 
 const SEVERITY_RANKS: Record<Alert['severity'], number> = { severe: 0, warning: 1, info: 2 };
@@ -27,12 +29,14 @@ function matchesRun({ lineIds, trips }: AlertSelector, run: ScheduledRun): boole
   );
 }
 
-function matchesScope(selector: AlertSelector, { runs, stationIds }: AlertScope): boolean {
-  const matchesStation =
-    selector.stationIds.length === 0 ||
-    selector.stationIds.some((stationId) => stationIds.includes(stationId));
-  const appliesToAnyRun = selector.lineIds.length === 0 && selector.trips.length === 0;
-  return matchesStation && (appliesToAnyRun || runs.some((run) => matchesRun(selector, run)));
+function matchesScope(selector: AlertSelector, { runs, stationIds, isBoard }: AlertScope): boolean {
+  const namesStation = selector.stationIds.some((stationId) => stationIds.includes(stationId));
+  if (selector.stationIds.length > 0 && !namesStation) {
+    return false;
+  }
+  const matchesAnyLine = selector.lineIds.length === 0 || (isBoard && namesStation);
+  const matchesAnyRun = matchesAnyLine && selector.trips.length === 0;
+  return matchesAnyRun || runs.some((run) => matchesRun(selector, run));
 }
 
 /** An `Alert` has one start and end, so each active period gets its own. */

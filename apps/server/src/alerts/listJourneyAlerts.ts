@@ -7,7 +7,7 @@ import { type AlertScope, listAlerts } from './listAlerts';
 
 function getLegScope({ run, boardingIndex, alightingIndex }: ScheduledLeg): AlertScope {
   const sectionCalls = run.trip.pattern.calls.slice(boardingIndex, alightingIndex + 1);
-  return { runs: [run], stationIds: sectionCalls.map((call) => call.stationId) };
+  return { runs: [run], stationIds: sectionCalls.map((call) => call.stationId), isBoard: false };
 }
 
 /** Lists the alerts that apply to the rider's section of either leg at some time in `range`. */

@@ -134,6 +134,17 @@ describe('which rows are listed', () => {
     expect(board).toMatchObject({ boardRows: [], nextBoardRow: null });
   });
 
+  it.each([
+    [1, '08:00'],
+    [2, '08:01'],
+  ])('has %i rows for a loop that calls at 08:00 and again at %s', async (rowCount, clockTime) => {
+    const stops = `OA 08:00, CL 08:00, OA ${clockTime}, UN 08:30`;
+
+    const board = await getBoard({ trips: [{ ...BUS, stops }] });
+
+    expect(board.boardRows).toHaveLength(rowCount);
+  });
+
   it('filters by mode', async () => {
     const board = await getBoard({ trips: [TRAIN, BUS], mode: 'bus' });
 
@@ -227,6 +238,7 @@ describe("the alerts of Oakville's departures", () => {
   it.each([
     {},
     { stationIds: ['OA'] },
+    { lineIds: ['LE'], stationIds: ['OA'] },
     { lineIds: ['LW'] },
     { tripIds: ['train'] },
     { start: toInstant('07:45') },
@@ -239,6 +251,7 @@ describe("the alerts of Oakville's departures", () => {
   it.each([
     { lineIds: ['LE'] },
     { lineIds: ['LW'], stationIds: ['CL'] },
+    { tripIds: ['other'], stationIds: ['OA'] },
     { end: toInstant('07:00') },
     { start: toInstant('12:00') },
   ])('omit an alert with %j', async (fields) => {

@@ -43,11 +43,11 @@ export function buildBoardResponse(
       : [];
 
   const shownCalls = nextCall ? [nextCall] : boardCalls;
-  const alerts = listAlerts(
-    snapshot,
-    [{ stationIds: [stationId], runs: shownCalls.map(({ liveRun }) => liveRun.run) }],
-    { fromMs: nowMs, toMs: Math.max(nowMs, shownCalls.at(-1)?.departureMs ?? nowMs) },
-  );
+  const runs = shownCalls.map(({ liveRun }) => liveRun.run);
+  const alerts = listAlerts(snapshot, [{ stationIds: [stationId], runs, isBoard: true }], {
+    fromMs: nowMs,
+    toMs: Math.max(nowMs, shownCalls.at(-1)?.departureMs ?? nowMs),
+  });
 
   return buildLiveResponse(state, {
     boardRows: boardCalls.map((liveCall) => buildBoardRow(liveCall, kind)),

@@ -54,6 +54,14 @@ function matchesFilter(liveCall: LiveCall, { kind, mode, callsAtStationId }: Boa
   );
 }
 
+/** A bus on a short loop can call at a station twice in one minute, which would give equal rows. */
+function repeatsCall({ liveRun, call }: LiveCall, previous: LiveCall | undefined): boolean {
+  return (
+    liveRun.run === previous?.liveRun.run &&
+    call.departureOffsetSeconds === previous.call.departureOffsetSeconds
+  );
+}
+
 /** Lists, in scheduled order, the first `limit` current calls up to `windowMs` from now. */
 export function listBoardCalls(
   filter: BoardFilter,
@@ -70,7 +78,7 @@ export function listBoardCalls(
     });
     for (const { run, callIndex } of batch) {
       const liveCall = resolveLiveCall(resolveLiveRun(run, state), callIndex);
-      if (matchesFilter(liveCall, filter)) {
+      if (matchesFilter(liveCall, filter) && !repeatsCall(liveCall, boardCalls.at(-1))) {
         boardCalls.push(liveCall);
       }
       if (boardCalls.length === limit) {

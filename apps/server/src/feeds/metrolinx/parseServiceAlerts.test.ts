@@ -61,6 +61,17 @@ describe('parseServiceAlerts at 08:00 on 2026-11-09', () => {
     expect(alert.selectors[0].stationIds).toEqual([]);
   });
 
+  it('applies an amenity notice to its station after the trips that it names have run', () => {
+    const alerts = parseAlerts({
+      Category: 'Amenity',
+      PostedDateTime: '2026-09-01 02:00:00',
+      Trips: [{ TripNumber: '1000' }],
+      Stops: [{ Code: 'OA' }],
+    });
+
+    expect(alerts).toMatchObject([{ selectors: [{ stationIds: ['OA'], trips: [] }] }]);
+  });
+
   it.each([
     { Lines: [{ Code: 'UP' }] },
     { Stops: [{ Code: 'unknown' }] },

@@ -11,6 +11,7 @@ import { createListSchema, localDateTimeSchema } from './fieldSchemas';
 
 /** Alerts have no end and stay listed for months. An older one is no longer news. */
 const MAX_DISRUPTION_AGE_MS = DAY_MS;
+const AMENITY_CATEGORY = 'Amenity';
 const SEVERE_SUBCATEGORY_PATTERN = /cancel|suspen/i;
 
 const messageSchema = z.object({
@@ -30,21 +31,19 @@ type Message = z.infer<typeof messageSchema>;
 export function parseServiceAlerts(batch: RawBatch, schedule: Schedule): FeedBatch<AlertUpdate> {
   const alertBatch = parseEntities(batch, messageSchema, (message) => {
     const postedAtMs = parseLocalDateTime(message.PostedDateTime, schedule.timeZone);
-    const selector =
-      message.Trips.length > 0
-        ? findTripSelector(message, schedule, postedAtMs)
-        : findLineAndStationSelector(message, schedule);
-    return (
-      selector && {
-        id: message.Code,
-        parentId: message.ParentCode,
-        header: message.SubjectEnglish,
-        body: separateSentences(message.BodyEnglish ?? ''),
-        severity: getSeverity(message, batch.timestampMs - postedAtMs),
-        activePeriods: [{ startMs: postedAtMs, endMs: null }],
-        selectors: [selector],
-      }
-    );
+    const selectors = listSelectors(message, schedule, postedAtMs);
+    if (selectors.length === 0) {
+      return undefined;
+    }
+    return {
+      id: message.Code,
+      parentId: message.ParentCode,
+      header: message.SubjectEnglish,
+      body: separateSentences(message.BodyEnglish ?? ''),
+      severity: getSeverity(message, batch.timestampMs - postedAtMs),
+      activePeriods: [{ startMs: postedAtMs, endMs: null }],
+      selectors,
+    };
   });
   // Codes increase with time, so this puts each parent before its updates.
   alertBatch.entities.sort((first, second) => first.id.localeCompare(second.id));
@@ -52,10 +51,19 @@ export function parseServiceAlerts(batch: RawBatch, schedule: Schedule): FeedBat
 }
 
 function getSeverity({ Category, SubCategory }: Message, ageMs: number): Alert['severity'] {
-  if (Category === 'Amenity' || ageMs > MAX_DISRUPTION_AGE_MS) {
+  if (Category === AMENITY_CATEGORY || ageMs > MAX_DISRUPTION_AGE_MS) {
     return 'info';
   }
   return SEVERE_SUBCATEGORY_PATTERN.test(SubCategory ?? '') ? 'severe' : 'warning';
+}
+
+function listSelectors(message: Message, schedule: Schedule, postedAtMs: number): AlertSelector[] {
+  // An amenity notice can name every trip of its posting day, and concerns its station for weeks.
+  const isLimitedToTrips = message.Trips.length > 0 && message.Category !== AMENITY_CATEGORY;
+  return [
+    findTripSelector(message, schedule, postedAtMs),
+    isLimitedToTrips ? undefined : findLineAndStationSelector(message, schedule),
+  ].filter((selector) => selector !== undefined);
 }
 
 /** An alert applies to the whole of each run that it names, whatever stations it lists. */
