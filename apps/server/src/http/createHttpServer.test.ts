@@ -76,7 +76,7 @@ describe('validation', () => {
 });
 
 describe('limits', () => {
-  function requestFrom(server, address) {
+  function sendForwardedRequest(server, address) {
     return server.inject({ url: '/stops/UN', headers: { 'x-forwarded-for': address } });
   }
 
@@ -126,18 +126,18 @@ describe('limits', () => {
 
   it('limits each client of a trusted proxy separately', async () => {
     const { server } = await createServer({ rateLimitPerMinute: 1, trustProxy: 'loopback' });
-    await requestFrom(server, '192.0.2.1');
+    await sendForwardedRequest(server, '192.0.2.1');
 
-    const response = await requestFrom(server, '192.0.2.2');
+    const response = await sendForwardedRequest(server, '192.0.2.2');
 
     expect(response.statusCode).toBe(200);
   });
 
   it('ignores X-Forwarded-For without trustProxy', async () => {
     const { server } = await createServer({ rateLimitPerMinute: 1 });
-    await requestFrom(server, '192.0.2.1');
+    await sendForwardedRequest(server, '192.0.2.1');
 
-    const response = await requestFrom(server, '192.0.2.2');
+    const response = await sendForwardedRequest(server, '192.0.2.2');
 
     expect(response.statusCode).toBe(429);
   });
@@ -210,6 +210,23 @@ describe('responses', () => {
       .body(body);
 
     expect(JSON.parse(gunzipSync(response.rawPayload))).toEqual(body);
+  });
+
+  it.each(['/stops/UN', '/unknown'])('forbids caching of %s', async (url) => {
+    const { server } = await createServer();
+
+    const response = await server.inject(url);
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+
+  it("keeps a route's own Cache-Control", async () => {
+    const { server } = await createServer();
+    server.get('/network', (_request, reply) => reply.header('cache-control', 'no-cache').send());
+
+    const response = await server.inject('/network');
+
+    expect(response.headers['cache-control']).toBe('no-cache');
   });
 
   it('forbids content type sniffing', async () => {

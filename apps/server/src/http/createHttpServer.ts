@@ -62,6 +62,11 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
   // Response schemas give types and OpenAPI only: validation would cost more than the query.
   server.setSerializerCompiler(() => JSON.stringify);
   server.setErrorHandler(handleError);
+  server.addHook('onRequest', (_request, reply, done) => {
+    // A cached live response would corrupt the app's clock offset. A route can override this.
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   server.addHook('onResponse', (request, reply, done) => {
     logRequest(request, reply);
     // `close` ends only the connections that are idle when it is called, and waits for the rest.

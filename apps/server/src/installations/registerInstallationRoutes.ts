@@ -24,8 +24,8 @@ const commonSchema = {
 
 /** Answers a request without a secret with 401, whether or not the rest of it is valid. */
 const requireSecret: preValidationHookHandler = (request, reply, done) => {
-  // Every response here is private, and a 401 must name its scheme.
-  reply.headers({ 'cache-control': 'no-store', 'www-authenticate': 'Bearer' });
+  // A 401 must name its scheme.
+  reply.header('www-authenticate', 'Bearer');
   hashBearerSecret(request.headers.authorization);
   done();
 };
