@@ -1,5 +1,10 @@
 import type { PushData } from '@departure-tracker/domain';
 
+// In printable code points. At 4 bytes each, they leave over half of a payload for `data`: APNs and
+// FCM both allow 4,096 bytes.
+export const MAX_TITLE_LENGTH = 100;
+export const MAX_BODY_LENGTH = 300;
+
 export interface PushMessage {
   /** The device's push token. */
   to: string;

@@ -1,20 +1,14 @@
 import { sql } from 'kysely';
 
+import { type DroppedPush, logDroppedPushes } from './logDroppedPushes';
 import type { PushDeliveryContext } from './PushDeliveryContext';
-
-interface DroppedPush {
-  installId: string;
-  collapseId: string;
-  failureCount: number;
-  reason: string;
-}
 
 /**
  * Deletes and logs the pushes that must no longer be sent. A superseded push is one that would
  * replace a newer push in the tray. A push that is being sent stays until its result is known.
  */
 export async function dropObsoletePushes(context: PushDeliveryContext): Promise<void> {
-  const { database, platform, clock, logger } = context;
+  const { database, platform, clock } = context;
   const now = new Date(clock.getNowMs());
   const { rows } = await sql<DroppedPush>`
     with pushes as (
@@ -34,7 +28,5 @@ export async function dropObsoletePushes(context: PushDeliveryContext): Promise<
       else 'superseded'
     end as reason
   `.execute(database);
-  for (const droppedPush of rows) {
-    logger.warn({ platform, ...droppedPush }, 'Push dropped');
-  }
+  logDroppedPushes(context, rows);
 }

@@ -11,7 +11,7 @@ const RETRY_PERIOD_MS = 5 * MINUTE_MS;
 type FailedAttempt = Extract<PushAttempt, { outcome: 'temporaryFailure' }>;
 type UnregisteredAttempt = Extract<PushAttempt, { outcome: 'unregistered' }>;
 
-function getNextAttemptAt({ push, retryAfterMs = 0 }: FailedAttempt, nowMs: number): Date {
+function getNextAttemptTime({ push, retryAfterMs = 0 }: FailedAttempt, nowMs: number): Date {
   const delayMs = Math.max(getRetryDelayMs(push.failureCount + 1), retryAfterMs);
   // The push is dropped by then, and a longer Retry-After could exceed the range of a Date.
   return new Date(nowMs + Math.min(delayMs, RETRY_PERIOD_MS));
@@ -35,7 +35,7 @@ async function scheduleRetries(
       failure_count = failure_count + 1
     from unnest(
       ${attempts.map(({ push }) => push.id)}::bigint[],
-      ${attempts.map((attempt) => getNextAttemptAt(attempt, nowMs))}::timestamptz[]
+      ${attempts.map((attempt) => getNextAttemptTime(attempt, nowMs))}::timestamptz[]
     ) as retry (id, next_attempt_at)
     where push_outbox.id = retry.id
   `.execute(database);

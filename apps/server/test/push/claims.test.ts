@@ -1,7 +1,7 @@
 import { claimPushes } from '../../src/push/claimPushes';
-import { setUpOutbox } from './setUpOutbox';
+import { useOutbox } from './useOutbox';
 
-const outbox = setUpOutbox();
+const outbox = useOutbox();
 
 it('does not claim a push that expired after it was listed', async () => {
   await outbox.queuePushes({ expiresAtMs: Date.parse('2026-11-09T13:10:00Z') });

@@ -1,8 +1,14 @@
+import { levels } from 'pino';
+
 import { insertInstallation } from '../factories/insertInstallation';
 import { createPushMessage } from './createPushMessage';
-import { setUpOutbox } from './setUpOutbox';
+import { useOutbox } from './useOutbox';
 
-const outbox = setUpOutbox();
+const outbox = useOutbox();
+
+function listErrorLines() {
+  return outbox.logLines.filter(({ level }) => level === levels.values.error);
+}
 
 describe('queueing', () => {
   it('skips an installation that has no token', async () => {
@@ -76,21 +82,41 @@ describe('delivery', () => {
     expect(await outbox.listRows()).toEqual([]);
     expect(outbox.logLines).toMatchObject([
       { msg: 'Push dropped', reason: 'BadDeviceToken', installId: outbox.installId },
+      { msg: 'Pushes are undeliverable' },
     ]);
   });
 
-  it.each(['rejected', 'temporaryFailure', 'unregistered'])(
-    'logs the outcome %s without the token',
-    async (outcome) => {
-      outbox.pushSender.setResult({ outcome, reason: 'Reason' });
-      await outbox.queuePushes({});
+  it('logs one error for all pushes that wrong credentials lose', async () => {
+    outbox.pushSender.setResult({ outcome: 'rejected', reason: 'InvalidProviderToken' });
+    await outbox.queuePushes({ collapseId: 'run-1' }, { collapseId: 'run-2' });
 
-      await outbox.deliverPushes();
+    await outbox.deliverPushes();
 
-      expect(outbox.logLines).toHaveLength(1);
-      expect(JSON.stringify(outbox.logLines)).not.toContain('token-1');
-    },
-  );
+    expect(listErrorLines()).toMatchObject([{ reason: 'InvalidProviderToken', pushCount: 2 }]);
+  });
+
+  it('logs no error for an unregistered token', async () => {
+    outbox.pushSender.setResult({ outcome: 'unregistered' });
+    await outbox.queuePushes({});
+
+    await outbox.deliverPushes();
+
+    expect(listErrorLines()).toEqual([]);
+  });
+
+  it.each([
+    ['rejected', 2],
+    ['temporaryFailure', 1],
+    ['unregistered', 1],
+  ])('logs the outcome %s without the token', async (outcome, expectedLineCount) => {
+    outbox.pushSender.setResult({ outcome, reason: 'Reason' });
+    await outbox.queuePushes({});
+
+    await outbox.deliverPushes();
+
+    expect(outbox.logLines).toHaveLength(expectedLineCount);
+    expect(JSON.stringify(outbox.logLines)).not.toContain('token-1');
+  });
 });
 
 describe('a push that expires at 13:10', () => {

@@ -3,9 +3,9 @@ import { SECOND_MS } from '@departure-tracker/domain';
 import { createDatabase } from '../../src/database/createDatabase';
 import { insertInstallation } from '../factories/insertInstallation';
 import { startTcpProxy } from '../support/startTcpProxy';
-import { setUpOutbox } from './setUpOutbox';
+import { useOutbox } from './useOutbox';
 
-const outbox = setUpOutbox();
+const outbox = useOutbox();
 
 describe('while the iOS sender hangs', () => {
   let finishDelivery;

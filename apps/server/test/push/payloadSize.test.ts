@@ -2,6 +2,8 @@ import { MAX_ID_LENGTH } from '@departure-tracker/domain';
 
 import { buildApnsRequest } from '../../src/push/apns/buildApnsRequest';
 import { buildFcmPayload } from '../../src/push/fcm/buildFcmPayload';
+import { sanitizeText } from '../../src/notifications/text/sanitizeText';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../src/push/PushSender';
 import { createPushMessage, NOW } from './createPushMessage';
 
 const LONGEST_ID = '駅'.repeat(MAX_ID_LENGTH);
@@ -22,9 +24,13 @@ describe.each([
   ['emoji', '🚆'],
   ['quotes', '"'],
   ['control characters', '\u0001'],
-])('with the longest data and a text of 10,000 %s', (_description, character) => {
+])('with the longest data and the sanitised text of 10,000 %s', (_description, character) => {
   const text = character.repeat(10_000);
-  const message = createPushMessage({ title: text, body: text, data: LONGEST_DATA });
+  const message = createPushMessage({
+    title: sanitizeText(text, MAX_TITLE_LENGTH),
+    body: sanitizeText(text, MAX_BODY_LENGTH),
+    data: LONGEST_DATA,
+  });
 
   it('keeps the APNs payload within 4,096 bytes', () => {
     const { body } = buildApnsRequest(message, 'com.example.app', 'provider-token');

@@ -5,9 +5,9 @@ import { SECOND_MS } from '@departure-tracker/domain';
 
 import { startApnsServer } from '../fakes/startApnsServer';
 import { waitUntil } from '../support/waitUntil';
-import { setUpOutbox } from './setUpOutbox';
+import { useOutbox } from './useOutbox';
 
-const outbox = setUpOutbox();
+const outbox = useOutbox();
 
 describe('delivery processes', () => {
   const children = new Set();

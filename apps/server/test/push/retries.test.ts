@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@departure-tracker/domain';
 
 import { insertInstallation } from '../factories/insertInstallation';
-import { setUpOutbox } from './setUpOutbox';
+import { useOutbox } from './useOutbox';
 
 const UNAVAILABLE = { outcome: 'temporaryFailure', reason: 'ServiceUnavailable' };
 
-const outbox = setUpOutbox();
+const outbox = useOutbox();
 
 /** Runs a delivery every 5 s for 6 minutes, and returns the seconds at which it sent a push. */
 async function listAttemptSeconds(result) {
@@ -53,10 +53,10 @@ describe('a temporary failure', () => {
     await outbox.deliverPushes();
 
     expect(await outbox.listRows()).toEqual([]);
-    expect(outbox.logLines.at(-1)).toMatchObject({
-      msg: 'Push dropped',
-      reason: 'retry period ended',
-    });
+    expect(outbox.logLines.slice(-2)).toMatchObject([
+      { msg: 'Push dropped', reason: 'retry period ended' },
+      { msg: 'Pushes are undeliverable', pushCount: 1 },
+    ]);
   });
 
   it('is retried although the push was queued 10 minutes before its first attempt', async () => {

@@ -1,6 +1,6 @@
-import { setUpOutbox } from './setUpOutbox';
+import { useOutbox } from './useOutbox';
 
-const outbox = setUpOutbox();
+const outbox = useOutbox();
 
 async function getStoredToken() {
   const row = await outbox.database.selectFrom('installations').selectAll().executeTakeFirst();

@@ -5,14 +5,12 @@ import { createJourneyReference, MINUTE_MS } from '@departure-tracker/domain';
 import { buildJourney } from '../../journeys/buildJourney';
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import type { QueuedPush } from '../../push/enqueuePushes';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../push/PushSender';
 import type { TransitState } from '../../transit/TransitState';
 import type { DueNotification } from '../rules/DueNotification';
 import { formatTitle } from '../text/journeyNames';
 import { sanitizeText } from '../text/sanitizeText';
 
-// At 4 bytes a character, these leave over half of the 4,096-byte payload for `data`.
-const MAX_TITLE_LENGTH = 100;
-const MAX_BODY_LENGTH = 300;
 /** A push that is due at the last moment, such as for a held train, still has time to arrive. */
 const MIN_LIFETIME_MS = MINUTE_MS;
 

@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@departure-tracker/domain';
 
 import type { PushMessage } from '../PushSender';
-import { truncatePushText } from '../truncatePushText';
 import type { ApnsRequest } from './ApnsConnection';
 
 export function buildApnsRequest(
@@ -21,7 +20,7 @@ export function buildApnsRequest(
       'apns-collapse-id': message.collapseId,
     },
     body: JSON.stringify({
-      aps: { alert: truncatePushText(message), sound: 'default' },
+      aps: { alert: { title: message.title, body: message.body }, sound: 'default' },
       ...message.data,
     }),
   };

@@ -1,7 +1,6 @@
 import { DAY_MS, SECOND_MS } from '@departure-tracker/domain';
 
 import type { PushMessage } from '../PushSender';
-import { truncatePushText } from '../truncatePushText';
 
 /** FCM refuses a longer or negative time to live. */
 const MAX_TTL_MS = 28 * DAY_MS;
@@ -11,7 +10,7 @@ export function buildFcmPayload(message: PushMessage, nowMs: number): string {
   return JSON.stringify({
     message: {
       token: message.to,
-      notification: truncatePushText(message),
+      notification: { title: message.title, body: message.body },
       // The app displays a foreground push itself, and its Firebase library does not expose `tag`.
       data: { ...message.data, collapseId: message.collapseId },
       android: {

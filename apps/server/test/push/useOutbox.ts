@@ -9,7 +9,7 @@ import { waitUntil } from '../support/waitUntil';
 import { createPushMessage, NOW } from './createPushMessage';
 
 /** Gives each test of a file an empty outbox, and one iOS installation whose token is `token-1`. */
-export function setUpOutbox() {
+export function useOutbox() {
   function createTask(overrides) {
     const { database, pushSender, clock, logger } = outbox;
     const defaults = { database, platform: 'ios', pushSender, clock, logger };
