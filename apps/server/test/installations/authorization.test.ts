@@ -54,7 +54,7 @@ it('answers a request for the history of an unknown installation as it does a wr
   expect(response).toEqual(UNAUTHORIZED);
 });
 
-it('does not tell a wrong secret that the installation was deleted', async () => {
+it('answers a wrong secret for a deleted installation with 401, not 410', async () => {
   const client = createInstallationClient(server.url, { installId: phone.installId });
   await phone.putInstallation();
   await phone.deleteInstallation();

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { INSTALL_SECRET_BYTE_COUNT } from '@departure-tracker/domain';
 
 import { createInstallationRequest } from '../factories/createInstallationRequest';
+import { requestJson } from '../support/requestJson';
 
 /** One phone's calls to the installation routes. Each resolves to `{status, body}`. */
 export function createInstallationClient(
@@ -12,17 +13,9 @@ export function createInstallationClient(
     authorization = `Bearer ${randomBytes(INSTALL_SECRET_BYTE_COUNT).toString('hex')}`,
   } = {},
 ) {
-  async function sendRequest(method, path, body = undefined) {
-    const response = await fetch(`${serverUrl}/installations/${installId}${path}`, {
-      method,
-      headers: {
-        ...(authorization && { authorization }),
-        ...(body && { 'content-type': 'application/json' }),
-      },
-      body: JSON.stringify(body),
-    });
-    const text = await response.text();
-    return { status: response.status, body: text ? JSON.parse(text) : undefined };
+  function sendRequest(method, path, body = undefined) {
+    const headers = authorization ? { authorization } : {};
+    return requestJson(`${serverUrl}/installations/${installId}${path}`, { method, headers, body });
   }
 
   return {

@@ -46,7 +46,7 @@ it('lists each push, newest first, with the claim of a guarantee', async () => {
   ]);
 });
 
-it('has one entry for a push that tells two disruptions', async () => {
+it('has one entry for a push that reports two disruptions', async () => {
   await pollAndDeliver(server, '07:40', publishAlerts({ id: 'A' }, { id: 'B' }));
 
   const { body } = await phone.fetchNotifications();

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { createRetentionTask } from '../../src/retention/createRetentionTask';
 import { createFavourite } from '../factories/createFavourite';
+import { createGtfsArchive } from '../factories/createGtfsArchive';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { delayTrip } from '../notifications/commuteFeeds';
 import { COMMUTE_GTFS, createArrivalSubscription } from '../notifications/commuteTimetable';
@@ -30,6 +31,12 @@ afterEach(async () => {
 async function countRows(table) {
   const rows = await server.database.selectFrom(table).selectAll().execute();
   return rows.length;
+}
+
+async function countRowsByTable() {
+  const tables = await server.database.introspection.getTables();
+  const entries = tables.map(async ({ name }) => [name, await countRows(name)]);
+  return Object.fromEntries(await Promise.all(entries));
 }
 
 describe.each([
@@ -115,9 +122,13 @@ it('keeps every table bounded over 90 days', async () => {
     favourites: [createFavourite({ daysOfWeek: [0, 1, 2, 3, 4, 5, 6] })],
   });
 
-  // Each day has one abandoned and one deleted installation, one push and one observed arrival.
+  // Each day adds a timetable, a push, an arrival, and an abandoned and a deleted installation.
   for (let dayIndex = 0; dayIndex < 90; dayIndex += 1) {
     const date = addDays('2026-11-09', dayIndex);
+    server.clock.setTime(toInstant(`${date} 05:00`));
+    const period = { startDate: date, endDate: addDays(date, 30) };
+    server.feedSource.setArchive(createGtfsArchive({ trips: COMMUTE_GTFS.trips, ...period }));
+    await server.refreshTimetable();
     await pollAndDeliver(server, `${date} 08:10`, delayTrip(8));
     await createInstallationClient(server.url).putInstallation({
       prefs: { pushToken: null },
@@ -127,22 +138,21 @@ it('keeps every table bounded over 90 days', async () => {
     server.clock.setTime(toInstant(`${date} 11:00`));
     await retentionTask.runNow();
   }
+  // The shutdown saves the snapshot.
+  await server.restart();
 
-  expect({
-    installations: await countRows('installations'),
-    tombstones: await countRows('installationTombstones'),
-    subscriptions: await countRows('arrivalSubscriptions'),
-    log: await countRows('notificationLog'),
-    history: await countRows('notificationHistory'),
-    arrivals: await countRows('observedArrivals'),
-    outbox: await countRows('pushOutbox'),
-  }).toEqual({
+  expect(await countRowsByTable()).toEqual({
     installations: 31,
-    tombstones: 1,
-    subscriptions: 1,
-    log: 2,
-    history: 30,
-    arrivals: 61,
-    outbox: 0,
+    installation_tombstones: 1,
+    favourites: 1,
+    arrival_subscriptions: 1,
+    notification_log: 2,
+    notification_history: 30,
+    observed_arrivals: 61,
+    push_outbox: 0,
+    // Today's, yesterday's, and the initial one, which alone covers the end of March.
+    timetables: 3,
+    realtime_snapshots: 1,
+    weather_observations: 0,
   });
 });

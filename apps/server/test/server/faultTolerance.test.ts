@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@departure-tracker/domain';
 import { createFavourite } from '../factories/createFavourite';
 import { createGtfsArchive } from '../factories/createGtfsArchive';
 import { createDelay } from '../factories/createSnapshot';
-import { putInstallation } from '../support/putInstallation';
+import { createInstallationClient } from '../installations/createInstallationClient';
 import { requestJson } from '../support/requestJson';
 import { startTestServer } from '../support/startTestServer';
 import { waitUntil } from '../support/waitUntil';
@@ -13,8 +13,11 @@ const TRIP = { id: '1000', lineId: 'LW', stops: 'OA 08:00, UN 08:30' };
 const BOARD_PATH = '/stations/OA/departures';
 
 let server;
+let phone;
+
 beforeEach(async () => {
   server = await startTestServer({ now: NOW, gtfs: { trips: [TRIP] } });
+  phone = createInstallationClient(server.url);
 });
 afterEach(() => server.stop());
 
@@ -44,10 +47,10 @@ describe('while PostgreSQL is unreachable', () => {
   it.each(['disconnect', 'hang'])(
     'answers an installation request with 503 (%s)',
     async (fault) => {
-      await putInstallation(server.url);
+      await phone.putInstallation();
       server.databaseProxy[fault]();
 
-      const response = await putInstallation(server.url);
+      const response = await phone.putInstallation();
 
       expect(response).toEqual({
         status: 503,
@@ -59,7 +62,7 @@ describe('while PostgreSQL is unreachable', () => {
   it('logs the cause of a 503', async () => {
     server.databaseProxy.disconnect();
 
-    await putInstallation(server.url);
+    await phone.putInstallation();
 
     expect(server.logLines).toContainEqual(
       expect.objectContaining({ msg: 'Database unavailable' }),
@@ -70,22 +73,24 @@ describe('while PostgreSQL is unreachable', () => {
 describe('when PostgreSQL is back', () => {
   it('accepts installation requests again', async () => {
     server.databaseProxy.disconnect();
-    await putInstallation(server.url);
+    await phone.putInstallation();
     server.databaseProxy.restore();
 
-    const { status } = await putInstallation(server.url);
+    const { status } = await phone.putInstallation();
 
     expect(status).toBe(200);
   });
 
-  it('sends the push for a delay that began during the outage', async () => {
-    await putInstallation(server.url, { favourites: [createFavourite()] });
+  it('resumes notifications without a new snapshot', async () => {
+    await phone.putInstallation({ favourites: [createFavourite()] });
     server.databaseProxy.disconnect();
     await reportDelay(8);
-    await server.deliverNotifications();
+    await waitUntil(() =>
+      server.logLines.some(({ msg }) => msg === 'Notification evaluation failed'),
+    );
 
     server.databaseProxy.restore();
-    await server.deliverNotifications();
+    await waitUntil(() => server.pushSender.messages.length > 0);
 
     expect(server.pushSender.messages).toMatchObject([{ data: { kind: 'disruption' } }]);
   });

@@ -1,6 +1,6 @@
 import { createFavourite } from '../factories/createFavourite';
 import { createDelay } from '../factories/createSnapshot';
-import { putInstallation } from '../support/putInstallation';
+import { createInstallationClient } from '../installations/createInstallationClient';
 import { requestJson } from '../support/requestJson';
 import { startTestServer } from '../support/startTestServer';
 
@@ -54,7 +54,7 @@ it('counts a trip update that matches no run', async () => {
 
 it('counts a push that awaits delivery', async () => {
   server = await startTestServer({ now: NOW, gtfs: GTFS, pushSenders: {} });
-  await putInstallation(server.url, { favourites: [createFavourite()] });
+  await createInstallationClient(server.url).putInstallation({ favourites: [createFavourite()] });
   server.feedSource.setFeeds({ tripUpdates: [createDelay({ tripId: '1000', delayMin: 8 })] });
   await server.pollFeeds();
   await server.deliverNotifications();

@@ -4,7 +4,7 @@ import { METROLINX_PATHS } from '../factories/metrolinxResponses';
 import { sendApnsResponse, startApnsServer } from '../fakes/startApnsServer';
 import { startMetrolinxServer } from '../fakes/startMetrolinxServer';
 import { generateApnsKey } from '../push/generateApnsKey';
-import { putInstallation } from '../support/putInstallation';
+import { createInstallationClient } from '../installations/createInstallationClient';
 import { requestJson } from '../support/requestJson';
 import { startLoopbackServer } from '../support/startLoopbackServer';
 import { useProductionBuild } from '../support/useProductionBuild';
@@ -43,7 +43,10 @@ afterEach(() => Promise.all([metrolinx.close(), apns.close()]));
 async function registerFavourites(pushTokens) {
   const server = await startServer({ GTFS_URL: variables.GTFS_URL });
   for (const pushToken of pushTokens) {
-    await putInstallation(server.url, { prefs: { pushToken }, favourites: [train.favourite] });
+    await createInstallationClient(server.url).putInstallation({
+      prefs: { pushToken },
+      favourites: [train.favourite],
+    });
   }
   await stopServer(server);
 }
