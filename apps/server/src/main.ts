@@ -31,7 +31,8 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 async function main(): Promise<void> {
   const environment = parseEnvironment(process.env);
   const logger = createProcessLogger(environment);
-  process.once('uncaughtException', (error) => {
+  // Not `once`: Node.js would print a second exception, during the flush, without redaction.
+  process.on('uncaughtException', (error) => {
     logger.fatal({ err: error }, 'Uncaught exception');
     void flushSentry(SENTRY_FLUSH_TIMEOUT_MS).finally(() => process.exit(1));
   });

@@ -6,7 +6,7 @@ const SOCKET_ERROR_CODE = /^E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN)/;
 /** pg gives its own connection errors no code. */
 const CONNECTION_ERROR_MESSAGE = /^Connection terminated|trying to connect$|is not queryable$/;
 
-/** Tells an outage of PostgreSQL, which a client should retry, from a faulty query. */
+/** Distinguishes an outage of PostgreSQL, which a client should retry, from a faulty query. */
 export function isDatabaseUnavailable(error: Error & { code?: string }): boolean {
   const code = error.code ?? '';
   if (error instanceof DatabaseError) {

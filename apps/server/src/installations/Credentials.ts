@@ -6,7 +6,7 @@ import { HttpError } from '../http/HttpError';
 
 const BEARER_SECRET = new RegExp(`^Bearer +([0-9a-f]{${2 * INSTALL_SECRET_BYTE_COUNT}})$`, 'i');
 
-/** Who a request claims to be. */
+/** The identity that a request claims. `verifySecret` checks it. */
 export interface Credentials {
   /** Lower case, as PostgreSQL returns it. */
   installId: string;

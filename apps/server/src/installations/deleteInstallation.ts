@@ -5,7 +5,7 @@ import { insertTombstone } from './tombstones';
 
 /**
  * Removes the installation and, by cascade, every row that references it. An absent installation
- * gets a tombstone too, because its first `PUT` may still be on its way.
+ * gets a tombstone too, because its first `PUT` may still be in flight.
  */
 export function deleteInstallation(
   database: Database,

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import type { InstallationRequest } from '@departure-tracker/domain';
 
 import type { Database } from '../database/Database';
-import { acquireAdvisoryLock } from './acquireAdvisoryLock';
+import { acquireAdvisoryLock } from '../database/acquireAdvisoryLock';
 import type { Credentials } from './Credentials';
 import { lockInstallation } from './lockInstallation';
 import { replaceArrivalSubscriptions } from './replaceArrivalSubscriptions';

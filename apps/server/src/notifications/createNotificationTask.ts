@@ -9,12 +9,11 @@ import type { TransitStore } from '../transit/TransitStore';
 import { evaluateFavourites } from './evaluation/evaluateFavourites';
 import { evaluateSubscriptions } from './evaluation/evaluateSubscriptions';
 import { FavouriteIndex } from './evaluation/FavouriteIndex';
+import { iterateDueBatches } from './evaluation/iterateDueBatches';
 import { createRuleContext } from './rules/RuleContext';
 
 /** The most that a reminder is late when no snapshot triggers an evaluation. */
 const INTERVAL_MS = 10 * SECOND_MS;
-/** Small transactions let delivery start, and requests proceed, during a large disruption. */
-const BATCH_RUN_COUNT = 100;
 
 interface NotificationDependencies {
   database: Database;
@@ -45,14 +44,9 @@ export function createNotificationTask(dependencies: NotificationDependencies): 
     }
     const context = createRuleContext(state, { guarantee: region.guarantee, feedNames });
     await favouriteIndex.refreshTrips(database, state);
-    const selections = favouriteIndex
-      .listActiveRuns(state)
-      .map((run) => run.findDueSelection(context))
-      .filter((selection) => selection !== undefined);
 
-    for (let index = 0; index < selections.length; index += BATCH_RUN_COUNT) {
+    for (const batch of iterateDueBatches(favouriteIndex.iterateActiveRuns(state), context)) {
       signal.throwIfAborted();
-      const batch = selections.slice(index, index + BATCH_RUN_COUNT);
       reportQueuedPushes(await evaluateFavourites(database, batch, context));
     }
     reportQueuedPushes(await evaluateSubscriptions(database, context));

@@ -1,6 +1,6 @@
 import type { PushMessage, PushResult, PushSender } from '../../src/push/PushSender';
 
-/** Records every attempt, and reports it as delivered unless told otherwise. */
+/** Records every attempt, and reports it as delivered until `setResult` is called. */
 export class FakePushSender implements PushSender {
   readonly messages: PushMessage[] = [];
   private result: PushResult = { outcome: 'delivered' };

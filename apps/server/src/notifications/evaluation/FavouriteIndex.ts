@@ -42,14 +42,14 @@ function resolveRun(
   return run;
 }
 
-/** One process's cache of the distinct trips that riders have saved. PostgreSQL stays the truth. */
+/** One process's cache of the distinct trips in the `favourites` table. */
 export class FavouriteIndex {
   private readonly tripsByKey = new Map<string, IndexedTrip>();
   private lastRefresh: { schedule: Schedule; localDate: CalendarDate; cursor: string } | undefined;
 
   /**
    * Resets each trip that has a newly saved favourite. A new timetable resets all of them, and so
-   * does a new day, which releases past runs and trips that nobody has any more.
+   * does a new day, which releases past runs and trips without a favourite.
    */
   async refreshTrips(database: Database, { schedule, nowMs }: TransitState): Promise<void> {
     const { lastRefresh } = this;
@@ -72,21 +72,19 @@ export class FavouriteIndex {
     this.lastRefresh = { schedule, localDate, cursor: nextCursor };
   }
 
-  /** Lists the runs that can be in an alert window or still under way. */
-  listActiveRuns({ schedule, nowMs }: TransitState): FavouriteRun[] {
+  /** Lazily yields the runs that can be in an alert window or still under way. */
+  *iterateActiveRuns({ schedule, nowMs }: TransitState): Generator<FavouriteRun, void> {
     const fromMs = nowMs - MAX_TRAVEL_TIME_MS;
     const toMs = nowMs + LOOK_AHEAD_MS;
-    const activeRuns: FavouriteRun[] = [];
     for (const { serviceDate, startMs } of schedule.listServiceDays(fromMs, toMs)) {
       for (const indexedTrip of this.tripsByKey.values()) {
         const departureMs = startMs + indexedTrip.departureOffsetMs;
         const isActive = fromMs <= departureMs && departureMs <= toMs;
         const run = isActive && resolveRun(indexedTrip, schedule, serviceDate);
         if (run) {
-          activeRuns.push(run);
+          yield run;
         }
       }
     }
-    return activeRuns;
   }
 }

@@ -50,7 +50,7 @@ function listLiveEntries({ legs }: ScheduledJourney, snapshot: RealtimeSnapshot)
 }
 
 /**
- * A saved trip on one service date. It keeps one rider of each cohort, so that the rules tell,
+ * A saved trip on one service date. It keeps one rider of each cohort, so that the rules decide,
  * without a query, whether anything is due for any of its riders.
  */
 export class FavouriteRun {

@@ -1,9 +1,9 @@
 import type { Database } from '../../database/Database';
-import { acquireAdvisoryLock } from '../../installations/acquireAdvisoryLock';
+import { acquireAdvisoryLock } from '../../database/acquireAdvisoryLock';
 
 /**
- * Runs a transaction that reads the notification log and adds to it. Processes take turns, so the
- * second one to evaluate a disruption finds it in the log and sends nothing.
+ * Runs a transaction that reads the notification log and adds to it. The lock serialises these,
+ * so the second process to evaluate a disruption finds it in the log and sends nothing.
  */
 export function withLogLock<Result>(
   database: Database,

@@ -39,7 +39,7 @@ export function createRuleContext(
   { guarantee, feedNames }: RuleSettings,
 ): RuleContext {
   const snapshot = omitStaleData(lastKnownState);
-  // Most alerts are `info`, which is never pushed. Dropping them here spares every journey the match.
+  // Most alerts are `info`, which is never pushed. Filtering here avoids a match per journey.
   const alerts = snapshot.alerts.filter((alert) => alert.severity !== 'info');
   const state = { ...lastKnownState, snapshot: { ...snapshot, alerts } };
   return { state, lastKnownState, guarantee, feedNames };

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../database/Database';
+import type { Database } from './Database';
 
 /** A transaction takes at most one lock of each class, in this order, so none can deadlock. */
 const LOCK_CLASS_IDS = { installation: 1, pushToken: 2, notificationLog: 3 };
