@@ -50,6 +50,12 @@ describe('a GTFS-Realtime feed', () => {
     expect(entities).toMatchObject([{ tripId: '1000', delaySeconds: 480 }]);
   });
 
+  it('fails on a body over 2 MiB', async () => {
+    const body = Buffer.alloc(2 * 1024 * 1024 + 1);
+
+    await expect(fetchTripUpdates(body)).rejects.toThrow('exceeds the limit of 2097152 bytes');
+  });
+
   it.each([
     ['an empty body', ''],
     ['HTML', '<html><body>Maintenance</body></html>'],

@@ -33,6 +33,11 @@ describe.each([
     'exceeds the limit of 8388608 bytes',
   ],
   [
+    'JSON of over 500,000 values',
+    { header: {}, entity: Array(500_000).fill(0) },
+    'exceeds the limit of 500000 JSON values',
+  ],
+  [
     'JSON nested 100,000 deep',
     (_request, response) => response.end('['.repeat(100_000) + ']'.repeat(100_000)),
     'Invalid FeedMessage',

@@ -24,7 +24,7 @@ export function createGtfsRealtimeFeeds(urls: GtfsRealtimeUrls): RealtimeFeed[] 
       name,
       pollIntervalMs,
       fetchUpdate: async (request) => {
-        const body = await fetchFeedBody(url, request.signal);
+        const body = await fetchFeedBody(url, 'protobuf', request.signal);
         return parseFeedMessage(name, decodeFeedMessage(body), request);
       },
     };

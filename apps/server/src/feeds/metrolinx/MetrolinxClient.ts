@@ -1,19 +1,13 @@
 import { MINUTE_MS } from '@departure-tracker/domain';
-import { z } from 'zod';
 
 import { UpstreamError } from '../../http/UpstreamError';
 import { formatInstant } from '../../time/formatInstant';
 import type { FeedRequest } from '../FeedSource';
 import { fetchFeedBody } from '../fetchFeedBody';
+import { parseResponse } from './parseResponse';
 
 /** Repeating a refused call can get the key suspended. */
 const PAUSE_MS = 5 * MINUTE_MS;
-const SUCCESS_CODES = ['200', '204'];
-
-const errorEnvelopeSchema = z.object({
-  Metadata: z.object({ ErrorCode: z.string().regex(/^\d{3}$/) }),
-});
-
 export interface MetrolinxOptions {
   baseUrl: string;
   apiKey: string;
@@ -39,7 +33,7 @@ export class MetrolinxClient {
   ): Promise<unknown> {
     this.throwIfPaused(endpoint, nowMs);
     try {
-      const body = await fetchFeedBody(this.buildUrl(endpoint, pathParameter), signal);
+      const body = await fetchFeedBody(this.buildUrl(endpoint, pathParameter), 'json', signal);
       return parseResponse(body, endpoint);
     } catch (error) {
       if (error instanceof UpstreamError) {
@@ -71,23 +65,5 @@ export class MetrolinxClient {
     } else if (status === 401 || status === 403) {
       this.pausedUntilMsByEndpoint.set(endpoint, nowMs + PAUSE_MS);
     }
-  }
-}
-
-/** A failure can arrive under HTTP 200, with its status in `Metadata.ErrorCode`. */
-function parseResponse(body: Buffer, endpoint: string): unknown {
-  const json = parseJson(body, endpoint);
-  const errorCode = errorEnvelopeSchema.safeParse(json).data?.Metadata.ErrorCode;
-  if (errorCode && !SUCCESS_CODES.includes(errorCode)) {
-    throw new UpstreamError(`${endpoint} returned ErrorCode ${errorCode}`, Number(errorCode));
-  }
-  return json;
-}
-
-function parseJson(body: Buffer, endpoint: string): unknown {
-  try {
-    return JSON.parse(new TextDecoder().decode(body));
-  } catch {
-    throw new UpstreamError(`${endpoint} returned ${body.length} bytes that are not JSON`);
   }
 }
