@@ -10,7 +10,7 @@ import { evaluateFavourites } from './evaluation/evaluateFavourites';
 import { evaluateSubscriptions } from './evaluation/evaluateSubscriptions';
 import { FavouriteIndex } from './evaluation/FavouriteIndex';
 import { iterateDueBatches } from './evaluation/iterateDueBatches';
-import { createRuleContext } from './rules/RuleContext';
+import { createRuleContext } from './RuleContext';
 
 /** The most that a reminder is late when no snapshot triggers an evaluation. */
 const INTERVAL_MS = 10 * SECOND_MS;

@@ -2,7 +2,7 @@ import { addDays, getLocalDate, HOUR_MS } from '@departure-tracker/domain';
 
 import { findFavouriteJourney } from '../../src/favourites/findFavouriteJourney';
 import { resolveLiveJourney } from '../../src/journeys/resolveLiveJourney';
-import { addSentEntries } from '../../src/notifications/rules/deduplication';
+import { addSentEntries } from '../../src/notifications/deduplication';
 import { listFavouriteNotifications } from '../../src/notifications/rules/listFavouriteNotifications';
 
 /** Runs the rules for every favourite at every evaluation, with no cache and no database. */

@@ -1,6 +1,6 @@
 import { saveInstallation } from '../../src/installations/saveInstallation';
 import { createNotificationTask } from '../../src/notifications/createNotificationTask';
-import { createRuleContext } from '../../src/notifications/rules/RuleContext';
+import { createRuleContext } from '../../src/notifications/RuleContext';
 import { applyFeedFailure } from '../../src/realtime/applyFeedFailure';
 import { TransitStore } from '../../src/transit/TransitStore';
 import { createFavourite } from '../factories/createFavourite';

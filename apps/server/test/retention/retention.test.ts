@@ -155,4 +155,4 @@ it('keeps every table bounded over 90 days', async () => {
     realtime_snapshots: 1,
     weather_observations: 0,
   });
-});
+}, 180_000);

@@ -3,7 +3,7 @@ import { formatClockTime } from '@departure-tracker/domain';
 import { findOnwardJourney } from '../../journeys/findOnwardJourney';
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import type { TransitState } from '../../transit/TransitState';
-import type { LogEntry } from '../rules/deduplication';
+import type { LogEntry } from '../deduplication';
 import { getStationName } from '../text/journeyNames';
 import { REINSTATEMENT_KEY } from './disruptionKeys';
 import { findPredictedDelayMin } from './findDelay';

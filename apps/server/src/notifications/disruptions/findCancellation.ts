@@ -1,5 +1,5 @@
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import { type LogEntry, type SentEntry, wasSent } from '../rules/deduplication';
+import { type LogEntry, type SentEntry, wasSent } from '../deduplication';
 import { formatCancellationKey, REINSTATEMENT_KEY } from './disruptionKeys';
 
 /**

@@ -1,5 +1,5 @@
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import { findSentEntry, type LogEntry, type SentEntry } from '../rules/deduplication';
+import { findSentEntry, type LogEntry, type SentEntry } from '../deduplication';
 import { DELAY_KEY } from './disruptionKeys';
 
 const UPDATE_GROWTH_MIN = 10;

@@ -1,9 +1,9 @@
 import type { Alert } from '@departure-tracker/domain';
 
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import type { DueNotification } from '../rules/DueNotification';
-import type { Rider, Subscriber } from '../rules/Recipient';
-import type { RuleContext } from '../rules/RuleContext';
+import type { DueNotification } from '../DueNotification';
+import type { Rider, Subscriber } from '../Recipient';
+import type { RuleContext } from '../RuleContext';
 import { formatTripName } from '../text/journeyNames';
 import { describeAlternative } from './describeAlternative';
 import { describeStatus } from './describeStatus';

@@ -1,5 +1,5 @@
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import type { LogEntry } from '../rules/deduplication';
+import type { LogEntry } from '../deduplication';
 
 /** A connection counts as missed on a prediction for the first leg, never on an estimate. */
 export function findMissedConnection({

@@ -2,8 +2,8 @@ import type { FeedName } from '../../feeds/FeedUpdate';
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import { getStaleSinceMs } from '../../realtime/getStaleSinceMs';
 import type { LiveRun } from '../../runs/resolveLiveRun';
-import { findSentEntry, type LogEntry, type SentEntry } from '../rules/deduplication';
-import type { RuleContext } from '../rules/RuleContext';
+import { findSentEntry, type LogEntry, type SentEntry } from '../deduplication';
+import type { RuleContext } from '../RuleContext';
 import { formatCancellationKey, REINSTATEMENT_KEY } from './disruptionKeys';
 
 /**

@@ -1,5 +1,5 @@
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import type { LogEntry } from '../rules/deduplication';
+import type { LogEntry } from '../deduplication';
 
 /** Lists the stations where the rider boards, changes or alights and the vehicle will not stop. */
 export function listSkippedStationIds({ legs, isServed }: LiveJourney): string[] {

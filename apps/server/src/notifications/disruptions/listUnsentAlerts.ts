@@ -4,7 +4,7 @@ import { listJourneyAlerts } from '../../alerts/listJourneyAlerts';
 import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
 import type { ScheduledRun } from '../../timetable/Schedule';
 import type { TransitState } from '../../transit/TransitState';
-import { findSentEntry, type SentEntry, wasSent } from '../rules/deduplication';
+import { findSentEntry, type SentEntry, wasSent } from '../deduplication';
 import { DELAY_KEY, formatAlertKey, formatCancellationKey } from './disruptionKeys';
 
 function wasStatusSent(run: ScheduledRun, sentEntries: readonly SentEntry[]): boolean {

@@ -1,6 +1,6 @@
 import { type LiveJourney, resolveLiveJourney } from '../../journeys/resolveLiveJourney';
-import { type LogEntry, type SentEntry, wasSent } from '../rules/deduplication';
-import type { RuleContext } from '../rules/RuleContext';
+import { type LogEntry, type SentEntry, wasSent } from '../deduplication';
+import type { RuleContext } from '../RuleContext';
 import { findCancellation } from './findCancellation';
 import { findDelay } from './findDelay';
 import { findMissedConnection } from './findMissedConnection';

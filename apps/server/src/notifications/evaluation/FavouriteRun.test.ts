@@ -6,7 +6,7 @@ import { COMMUTE_GTFS } from '../../../test/notifications/commuteTimetable';
 import { createRider } from '../../../test/notifications/replayPolls';
 import { toInstant } from '../../../test/support/torontoTime';
 import { findFavouriteJourney } from '../../favourites/findFavouriteJourney';
-import { createRuleContext } from '../rules/RuleContext';
+import { createRuleContext } from '../RuleContext';
 import { FavouriteRun } from './FavouriteRun';
 
 const ALL_LEAD_TIMES = { fromLeadMin: 30, toLeadMin: 180 };

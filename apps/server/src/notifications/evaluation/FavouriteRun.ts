@@ -5,8 +5,8 @@ import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
 import type { RealtimeSnapshot } from '../../realtime/RealtimeSnapshot';
 import { isRiding } from '../rules/isRiding';
 import { listFavouriteNotifications } from '../rules/listFavouriteNotifications';
-import type { Rider } from '../rules/Recipient';
-import type { RuleContext } from '../rules/RuleContext';
+import type { Rider } from '../Recipient';
+import type { RuleContext } from '../RuleContext';
 
 /** Selects those riders of a run whose `leadMin` is in an inclusive range. */
 export interface RiderSelection {

@@ -7,7 +7,7 @@ import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import type { QueuedPush } from '../../push/enqueuePushes';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../push/PushSender';
 import type { TransitState } from '../../transit/TransitState';
-import type { DueNotification } from '../rules/DueNotification';
+import type { DueNotification } from '../DueNotification';
 import { formatTitle } from '../text/journeyNames';
 import { sanitizeText } from '../text/sanitizeText';
 

@@ -1,8 +1,8 @@
 import type { Database } from '../../database/Database';
 import { resolveLiveJourney } from '../../journeys/resolveLiveJourney';
-import { addSentEntries } from '../rules/deduplication';
+import { addSentEntries } from '../deduplication';
 import { listFavouriteNotifications } from '../rules/listFavouriteNotifications';
-import type { RuleContext } from '../rules/RuleContext';
+import type { RuleContext } from '../RuleContext';
 import type { AddressedNotification } from './createPush';
 import type { RiderSelection } from './FavouriteRun';
 import { listRiders, type RiderGroup } from './listRiders';

@@ -1,4 +1,4 @@
-import type { RuleContext } from '../rules/RuleContext';
+import type { RuleContext } from '../RuleContext';
 import type { FavouriteRun, RiderSelection } from './FavouriteRun';
 
 /** Small transactions let delivery start, and requests proceed, during a large disruption. */

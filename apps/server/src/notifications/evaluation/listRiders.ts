@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/Database';
 import { getServiceDate } from '../getServiceDate';
-import type { Rider } from '../rules/Recipient';
+import type { Rider } from '../Recipient';
 import type { RiderSelection } from './FavouriteRun';
 import { selectSentEntries } from './selectSentEntries';
 

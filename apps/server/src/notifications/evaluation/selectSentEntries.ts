@@ -1,6 +1,6 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
-import type { SentEntry } from '../rules/deduplication';
+import type { SentEntry } from '../deduplication';
 
 /**
  * A subquery for the log of one subject and run, in a query that joins `installations`.

@@ -4,10 +4,10 @@ import { getLeaveAtMs } from '../../favourites/getLeaveAtMs';
 import { type LiveJourney, resolveLiveJourney } from '../../journeys/resolveLiveJourney';
 import { findPredictedDelayMin } from '../disruptions/findDelay';
 import { formatTripName } from '../text/journeyNames';
-import { wasSent } from './deduplication';
-import type { DueNotification } from './DueNotification';
-import type { Rider } from './Recipient';
-import type { RuleContext } from './RuleContext';
+import { wasSent } from '../deduplication';
+import type { DueNotification } from '../DueNotification';
+import type { Rider } from '../Recipient';
+import type { RuleContext } from '../RuleContext';
 
 const KIND = 'departureReminder';
 /** Any later, "Leave now" would send the rider to a trip that they cannot catch. */

@@ -3,11 +3,11 @@ import { addDays, DAY_MS, type Guarantee } from '@departure-tracker/domain';
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import { getServiceDate } from '../getServiceDate';
 import { formatTripName } from '../text/journeyNames';
-import { wasSent } from './deduplication';
-import type { DueNotification } from './DueNotification';
+import { wasSent } from '../deduplication';
+import type { DueNotification } from '../DueNotification';
 import { getDestinationCall } from './getDestinationCall';
-import type { Rider } from './Recipient';
-import type { RuleContext } from './RuleContext';
+import type { Rider } from '../Recipient';
+import type { RuleContext } from '../RuleContext';
 
 const KIND = 'guarantee';
 /** A `CalendarDate` parses as midnight in UTC. */

@@ -1,9 +1,9 @@
 import type { Guarantee } from '@departure-tracker/domain';
 
-import type { FeedName } from '../../feeds/FeedUpdate';
-import { getStaleSinceMs } from '../../realtime/getStaleSinceMs';
-import type { RealtimeSnapshot } from '../../realtime/RealtimeSnapshot';
-import type { TransitState } from '../../transit/TransitState';
+import type { FeedName } from '../feeds/FeedUpdate';
+import { getStaleSinceMs } from '../realtime/getStaleSinceMs';
+import type { RealtimeSnapshot } from '../realtime/RealtimeSnapshot';
+import type { TransitState } from '../transit/TransitState';
 
 interface RuleSettings {
   guarantee: Guarantee | undefined;
