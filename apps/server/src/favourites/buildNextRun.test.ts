@@ -1,6 +1,7 @@
 import { createFavourite } from '../../test/factories/createFavourite';
 import { createSchedule } from '../../test/factories/createSchedule';
 import {
+  advanceState,
   createCancellation,
   createDelay,
   createSkippedStop,
@@ -72,18 +73,21 @@ describe('journey', () => {
   });
 
   it.each([
-    ['00:05', FRIDAY, true],
-    ['00:50', NEXT_MONDAY, false],
+    ['00:05', FRIDAY, toInstant('00:20', SATURDAY), true],
+    ['00:50', NEXT_MONDAY, toInstant('2026-11-17 00:20'), false],
   ])(
     'for a weekday 24:20, on Saturday at %s is that of %s',
-    async (clockTime, serviceDate, isRunningToday) => {
+    async (clockTime, serviceDate, departAt, isRunningToday) => {
       const nextRun = await getNextRun({
         trips: [{ ...TRIP, stops: 'OA 24:20, UN 24:50' }],
         schedDepTime: '24:20',
         now: toInstant(clockTime, SATURDAY),
       });
 
-      expect(nextRun).toMatchObject({ isRunningToday, journey: { legs: [{ serviceDate }] } });
+      expect(nextRun).toMatchObject({
+        isRunningToday,
+        journey: { departAt, legs: [{ serviceDate }] },
+      });
     },
   );
 
@@ -129,6 +133,18 @@ describe('leave times for an 08:00 train and an accessTimeMin of 15', () => {
 
     expect(nextRun).toMatchObject({ leaveAt, delayedLeaveAt });
   });
+});
+
+it('keeps leaveAt at 07:44 for a train that is 10 minutes late at 07:40 and on time at 07:55', async () => {
+  const schedule = await createSchedule({ trips: [TRIP] });
+  const lateState = createState(schedule, toInstant('07:40'), { tripUpdates: [createDelayOf(10)] });
+  const onTimeState = advanceState(lateState, toInstant('07:55'), {
+    tripUpdates: [createDelayOf(0)],
+  });
+
+  const nextRuns = [lateState, onTimeState].map((state) => buildNextRun(createFavourite(), state));
+
+  expect(nextRuns.map(({ leaveAt }) => leaveAt)).toEqual([toInstant('07:44'), toInstant('07:44')]);
 });
 
 it('subtracts no door-closing minute for a bus', async () => {

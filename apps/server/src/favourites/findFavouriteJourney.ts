@@ -7,68 +7,61 @@ import {
   SECOND_MS,
 } from '@departure-tracker/domain';
 
-import { listDirectJourneys, listThroughJourneys } from '../journeys/listScheduledJourneys';
-import type { ScheduledJourney } from '../journeys/ScheduledJourney';
-import type { Schedule, ScheduledRun } from '../timetable/Schedule';
+import { findDirectJourney } from '../journeys/findDirectJourney';
+import { joinOnwardJourneys } from '../journeys/listScheduledJourneys';
+import type { ScheduledJourney, StationPair } from '../journeys/ScheduledJourney';
+import { getRunEndMs } from '../timetable/getRunEndMs';
+import type { Schedule, ServiceDay } from '../timetable/Schedule';
 import { findFavouriteStations } from './findFavouriteStations';
 import { getShiftMin } from './getShiftMin';
 
 /** A bus this close to the saved time counts as the same trip, whatever its number. */
 const MAX_BUS_SHIFT_MIN = 5;
+const MAX_SHIFT_MS = MAX_TRIP_NUMBER_SHIFT_MIN * MINUTE_MS;
 
-/** Lists the date's journeys on the favourite's lines that leave within 30 minutes of its time. */
+/** Lists the direct journeys on the favourite's first line that leave within 30 minutes of its time. */
 function listCandidates(
-  schedule: Schedule,
-  favouriteTrip: FavouriteTrip,
-  serviceDate: CalendarDate,
+  serviceDay: ServiceDay,
+  { schedDepTime, legs }: FavouriteTrip,
+  { originId, destId }: StationPair,
 ): ScheduledJourney[] {
-  const stationPair = findFavouriteStations(schedule, favouriteTrip);
-  const serviceDay = stationPair && schedule.findServiceDay(serviceDate);
-  if (!stationPair || !serviceDay) {
-    return [];
-  }
-  const savedMs = serviceDay.startMs + parseServiceTime(favouriteTrip.schedDepTime) * SECOND_MS;
-  const maxShiftMs = MAX_TRIP_NUMBER_SHIFT_MIN * MINUTE_MS;
-  const range = { fromMs: savedMs - maxShiftMs, toMs: savedMs + maxShiftMs };
-  const journeys =
-    favouriteTrip.legs.length === 1
-      ? listDirectJourneys(schedule, stationPair, range)
-      : listThroughJourneys(schedule, stationPair, range);
-  return journeys.filter(
-    ({ legs }) =>
-      legs[0].run.serviceDate === serviceDate &&
-      legs.every(({ run }, index) => run.trip.line.id === favouriteTrip.legs[index]?.lineId),
-  );
+  const savedMs = serviceDay.startMs + parseServiceTime(schedDepTime) * SECOND_MS;
+  const fromMs = savedMs - MAX_SHIFT_MS;
+  const toMs = savedMs + MAX_SHIFT_MS;
+  return serviceDay
+    .listRunsByLine(legs[0].lineId)
+    .filter((run) => run.startMs <= toMs && getRunEndMs(run) >= fromMs)
+    .map((run) => findDirectJourney(run, originId, destId))
+    .filter((journey) => journey !== undefined)
+    .filter(({ departureMs }) => departureMs >= fromMs && departureMs <= toMs);
 }
 
-function hasSavedTripNumber(
-  { legs }: ScheduledJourney,
-  favouriteTrip: FavouriteTrip,
-  legIndex: number,
-): boolean {
-  return legs[legIndex]?.run.trip.tripNumber === favouriteTrip.legs[legIndex]?.tripNumber;
-}
-
-/** Times shift between dates: takes the exact time, else the number, else the nearest bus. */
-function findFirstRun(
+/** Times shift between dates: prefers the exact time, then the number, then the nearest bus. */
+function rankMatches(
   candidates: ScheduledJourney[],
-  favouriteTrip: FavouriteTrip,
-): ScheduledRun | undefined {
-  const firstLegs = candidates
-    .map((journey) => ({
-      run: journey.legs[0].run,
-      distanceMin: Math.abs(getShiftMin(journey, favouriteTrip.schedDepTime)),
-      hasTripNumber: hasSavedTripNumber(journey, favouriteTrip, 0),
-    }))
-    .sort((first, second) => first.distanceMin - second.distanceMin);
-  const match =
-    firstLegs.find(({ distanceMin, hasTripNumber }) => distanceMin === 0 && hasTripNumber) ??
-    firstLegs.find(({ distanceMin }) => distanceMin === 0) ??
-    firstLegs.find(({ hasTripNumber }) => hasTripNumber) ??
-    firstLegs.find(
-      ({ run, distanceMin }) => run.trip.line.mode === 'bus' && distanceMin <= MAX_BUS_SHIFT_MIN,
-    );
-  return match?.run;
+  { schedDepTime, legs }: FavouriteTrip,
+): ScheduledJourney[] {
+  return candidates
+    .map((journey) => {
+      const { tripNumber, line } = journey.legs[0].run.trip;
+      const distanceMin = Math.abs(getShiftMin(journey, schedDepTime));
+      return {
+        journey,
+        distanceMin,
+        hasExactTime: distanceMin === 0,
+        hasTripNumber: tripNumber === legs[0].tripNumber,
+        isNearbyBus: line.mode === 'bus' && distanceMin <= MAX_BUS_SHIFT_MIN,
+      };
+    })
+    .filter((match) => match.hasExactTime || match.hasTripNumber || match.isNearbyBus)
+    .sort(
+      (first, second) =>
+        Number(second.hasExactTime) - Number(first.hasExactTime) ||
+        Number(second.hasTripNumber) - Number(first.hasTripNumber) ||
+        first.distanceMin - second.distanceMin ||
+        first.journey.departureMs - second.journey.departureMs,
+    )
+    .map(({ journey }) => journey);
 }
 
 /**
@@ -80,8 +73,27 @@ export function findFavouriteJourney(
   favouriteTrip: FavouriteTrip,
   serviceDate: CalendarDate,
 ): ScheduledJourney | undefined {
-  const candidates = listCandidates(schedule, favouriteTrip, serviceDate);
-  const firstRun = findFirstRun(candidates, favouriteTrip);
-  const journeys = candidates.filter(({ legs }) => legs[0].run === firstRun);
-  return journeys.find((journey) => hasSavedTripNumber(journey, favouriteTrip, 1)) ?? journeys[0];
+  const stationPair = findFavouriteStations(schedule, favouriteTrip);
+  const serviceDay = stationPair && schedule.findServiceDay(serviceDate);
+  if (!stationPair || !serviceDay) {
+    return undefined;
+  }
+  const { originId, destId } = stationPair;
+  const [, onwardLeg] = favouriteTrip.legs;
+  const firstLegStations = { originId, destId: onwardLeg ? schedule.hubStationId : destId };
+  const candidates = listCandidates(serviceDay, favouriteTrip, firstLegStations);
+  const matches = rankMatches(candidates, favouriteTrip);
+  if (!onwardLeg) {
+    return matches[0];
+  }
+
+  const journeys = joinOnwardJourneys(schedule, matches, destId).filter(
+    ({ legs }) => legs[1]?.run.trip.line.id === onwardLeg.lineId,
+  );
+  const [earliestJourney] = journeys;
+  const savedJourney = journeys.find(
+    ({ legs }) =>
+      legs[0] === earliestJourney?.legs[0] && legs[1]?.run.trip.tripNumber === onwardLeg.tripNumber,
+  );
+  return savedJourney ?? earliestJourney;
 }

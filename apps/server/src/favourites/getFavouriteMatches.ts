@@ -13,8 +13,8 @@ import { findFavouriteJourney } from './findFavouriteJourney';
 
 /** Bounds the search in a timetable that is valid for years. */
 const MAX_MATCH_DAYS_AHEAD = 90;
-/** Two weeks, so that a holiday does not hide a favourite's only weekday. */
-const MAX_CLOSEST_DAYS_AHEAD = 14;
+/** Each of these dates needs a journey search. Seven cover every day in `daysOfWeek`. */
+const MAX_CLOSEST_DATE_COUNT = 7;
 
 /** A favourite's journeys on the service dates in its `daysOfWeek`. */
 export interface FavouriteMatches {
@@ -33,27 +33,34 @@ function matchFavourite(
   favourite: Favourite,
   today: CalendarDate,
 ): FavouriteMatches {
+  /** Searches the first `maxDateCount` dates in `daysOfWeek` between two offsets from today. */
   function findFirstJourney(
     findJourney: typeof findFavouriteJourney,
-    firstDayOffset: number,
-    lastDayOffset = firstDayOffset,
+    [firstDayOffset, lastDayOffset]: [number, number],
+    maxDateCount = Infinity,
   ): ScheduledJourney | undefined {
-    let journey: ScheduledJourney | undefined;
-    for (let dayOffset = firstDayOffset; !journey && dayOffset <= lastDayOffset; dayOffset += 1) {
+    let dateCount = 0;
+    for (let dayOffset = firstDayOffset; dayOffset <= lastDayOffset; dayOffset += 1) {
       const serviceDate = addDays(today, dayOffset);
       if (favourite.daysOfWeek.includes(getDayOfWeek(serviceDate))) {
-        journey = findJourney(schedule, favourite, serviceDate);
+        const journey = findJourney(schedule, favourite, serviceDate);
+        dateCount += 1;
+        if (journey || dateCount === maxDateCount) {
+          return journey;
+        }
       }
     }
-    return journey;
+    return undefined;
   }
 
-  const later = findFirstJourney(findFavouriteJourney, 1, MAX_MATCH_DAYS_AHEAD);
+  const later = findFirstJourney(findFavouriteJourney, [1, MAX_MATCH_DAYS_AHEAD]);
   return {
-    yesterday: findFirstJourney(findFavouriteJourney, -1),
-    today: findFirstJourney(findFavouriteJourney, 0),
+    yesterday: findFirstJourney(findFavouriteJourney, [-1, -1]),
+    today: findFirstJourney(findFavouriteJourney, [0, 0]),
     later,
-    closest: later ? undefined : findFirstJourney(findClosestJourney, 1, MAX_CLOSEST_DAYS_AHEAD),
+    closest: later
+      ? undefined
+      : findFirstJourney(findClosestJourney, [1, MAX_MATCH_DAYS_AHEAD], MAX_CLOSEST_DATE_COUNT),
   };
 }
 

@@ -24,6 +24,14 @@ function getPartition(schedule: Schedule, search: JourneySearch, index: number):
   });
 }
 
+/** Every journey, direct or through the hub, stays on the lines of one corridor. */
+function hasCommonCorridor(schedule: Schedule, { originId, destId }: JourneySearch): boolean {
+  const destinationCorridors = schedule.getCorridors(destId);
+  return [...schedule.getCorridors(originId)].some((corridor) =>
+    destinationCorridors.has(corridor),
+  );
+}
+
 /** Lazily yields the journeys whose `timeMs` is within `range`, dominated ones included. */
 export function* iterateJourneys(
   schedule: Schedule,
@@ -31,6 +39,10 @@ export function* iterateJourneys(
   range: TimeRange,
   order: 'ascending' | 'descending' = 'ascending',
 ): Generator<IndexedJourney, void> {
+  // Otherwise a search that can find nothing would index every partition of its range.
+  if (!hasCommonCorridor(schedule, search)) {
+    return;
+  }
   const firstIndex = Math.floor(range.fromMs / PARTITION_MS);
   const lastIndex = Math.floor(range.toMs / PARTITION_MS);
   for (let offset = 0; offset <= lastIndex - firstIndex; offset += 1) {

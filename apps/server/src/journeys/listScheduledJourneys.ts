@@ -7,13 +7,18 @@ import { isCorridorPair, joinAtHub, MAX_TRANSFER_MS } from './joinAtHub';
 import type { ScheduledJourney, StationPair } from './ScheduledJourney';
 
 /** Lists, by departure, the one-leg journeys that depart within `range`. */
-export function listDirectJourneys(
+function listDirectJourneys(
   schedule: Schedule,
   { originId, destId }: StationPair,
   range: TimeRange,
 ): ScheduledJourney[] {
+  const destinationCorridors = schedule.getCorridors(destId);
   const journeys: ScheduledJourney[] = [];
   for (const { run, callIndex } of listScheduledCalls(schedule, originId, 'departures', range)) {
+    // Excludes most departures of a hub without reading their calls.
+    if (!destinationCorridors.has(run.trip.line.corridor)) {
+      continue;
+    }
     const journey = findDirectJourney(run, originId, destId);
     // A run that calls at the origin twice makes one journey.
     if (journey?.legs[0].boardingIndex === callIndex) {
@@ -23,8 +28,31 @@ export function listDirectJourneys(
   return journeys;
 }
 
+/** Joins each journey to the hub, in the given order, with its valid second legs by departure. */
+export function joinOnwardJourneys(
+  schedule: Schedule,
+  inboundJourneys: readonly ScheduledJourney[],
+  destId: string,
+): ScheduledJourney[] {
+  if (inboundJourneys.length === 0) {
+    return [];
+  }
+  const hubArrivalsMs = inboundJourneys.map(({ arrivalMs }) => arrivalMs);
+  const outboundJourneys = listDirectJourneys(
+    schedule,
+    { originId: schedule.hubStationId, destId },
+    { fromMs: Math.min(...hubArrivalsMs), toMs: Math.max(...hubArrivalsMs) + MAX_TRANSFER_MS },
+  );
+  return inboundJourneys.flatMap((inbound) => {
+    const transferRange = { fromMs: inbound.arrivalMs, toMs: inbound.arrivalMs + MAX_TRANSFER_MS };
+    return sliceByTime(outboundJourneys, transferRange, ({ departureMs }) => departureMs)
+      .map((outbound) => joinAtHub(inbound, outbound))
+      .filter((journey) => journey !== undefined);
+  });
+}
+
 /** Lists the two-leg journeys that depart within `range`, by the departure of each leg. */
-export function listThroughJourneys(
+function listThroughJourneys(
   schedule: Schedule,
   { originId, destId }: StationPair,
   range: TimeRange,
@@ -38,22 +66,7 @@ export function listThroughJourneys(
     { originId, destId: hubStationId },
     range,
   ).filter(({ legs }) => lines.some((line) => isCorridorPair(legs[0].run.trip.line, line)));
-  if (inboundJourneys.length === 0) {
-    return [];
-  }
-
-  const hubArrivalsMs = inboundJourneys.map(({ arrivalMs }) => arrivalMs);
-  const outboundJourneys = listDirectJourneys(
-    schedule,
-    { originId: hubStationId, destId },
-    { fromMs: Math.min(...hubArrivalsMs), toMs: Math.max(...hubArrivalsMs) + MAX_TRANSFER_MS },
-  );
-  return inboundJourneys.flatMap((inbound) => {
-    const transferRange = { fromMs: inbound.arrivalMs, toMs: inbound.arrivalMs + MAX_TRANSFER_MS };
-    return sliceByTime(outboundJourneys, transferRange, ({ departureMs }) => departureMs)
-      .map((outbound) => joinAtHub(inbound, outbound))
-      .filter((journey) => journey !== undefined);
-  });
+  return joinOnwardJourneys(schedule, inboundJourneys, destId);
 }
 
 /** Lists, by departure, every direct and through-hub journey that departs within `range`. */

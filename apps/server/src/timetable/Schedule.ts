@@ -32,6 +32,7 @@ export interface ServiceDay {
   runs: readonly ScheduledRun[];
   findRun: (tripId: string) => ScheduledRun | undefined;
   listRunsByTripNumber: (tripNumber: string) => readonly ScheduledRun[];
+  listRunsByLine: (lineId: string) => readonly ScheduledRun[];
   /** Calls where a rider can board, ordered by `timeMs` and then by run key. */
   listDepartures: (stationId: string) => readonly ScheduledCall[];
   /** Calls where a rider can alight, ordered by `timeMs` and then by run key. */
@@ -51,6 +52,8 @@ export interface Schedule {
   findStation: (stopId: string) => Station | undefined;
   findLine: (lineId: string) => Line | undefined;
   linesByRouteId: ReadonlyMap<string, Line>;
+  /** Returns the `Line.corridor` of every line that calls at a station on any date. */
+  getCorridors: (stationId: string) => ReadonlySet<string>;
   /** Returns undefined when no timetable covers `serviceDate`. */
   findServiceDay: (serviceDate: CalendarDate) => ServiceDay | undefined;
   /** Lists, in date order, the days whose `startMs` to `endMs` overlaps `fromMs` to `toMs`. */

@@ -69,6 +69,7 @@ export interface Timetable extends ServiceDateRange {
   omittedRouteIds: readonly string[];
   services: readonly Service[];
   patternsByStationId: ReadonlyMap<string, readonly StopPattern[]>;
+  corridorsByStationId: ReadonlyMap<string, ReadonlySet<string>>;
 }
 
 /** Rejects when the archive is invalid. `signal` aborts on shutdown. */

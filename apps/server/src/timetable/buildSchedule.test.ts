@@ -165,6 +165,14 @@ describe('several timetables', () => {
     expect(schedule.stations).toContainEqual(expect.objectContaining({ id: 'OLD' }));
   });
 
+  it("combines a station's corridors from every timetable", async () => {
+    const schedule = await createReplacedSchedule({
+      trips: [createTrip('old', { lineId: 'MI', stops: 'ML 08:00, UN 09:00' })],
+    });
+
+    expect([...schedule.getCorridors('UN')]).toEqual(expect.arrayContaining(['MI', 'Lakeshore']));
+  });
+
   it('takes the name of a line from the newest timetable', async () => {
     const schedule = await createReplacedSchedule({ routes: [{ id: 'LW', name: 'Old', type: 2 }] });
 

@@ -27,6 +27,12 @@ function indexById<Item extends { id: string }>(items: readonly Item[]): Map<str
   return new Map(items.map((item) => [item.id, item]));
 }
 
+function mergeCorridors(timetables: readonly Timetable[], stationId: string): Set<string> {
+  return new Set(
+    timetables.flatMap((timetable) => [...(timetable.corridorsByStationId.get(stationId) ?? [])]),
+  );
+}
+
 /** Combines one or more `timetables`, given oldest first. Service days are built on first use. */
 export function buildSchedule(timetables: readonly Timetable[]): Schedule {
   const { version, timeZone, hubStationId } = getItem(timetables, timetables.length - 1);
@@ -45,6 +51,9 @@ export function buildSchedule(timetables: readonly Timetable[]): Schedule {
     timetables.flatMap((timetable) => [...timetable.stationsByStopId]),
   );
   const linesByRouteId = new Map(timetables.flatMap((timetable) => [...timetable.linesByRouteId]));
+  const corridorsByStationId = new Map(
+    Array.from(stationsById.keys(), (id) => [id, mergeCorridors(timetables, id)]),
+  );
 
   const serviceDayCache = new LRUCache<number, ServiceDay>({
     max: MAX_CACHED_DAY_COUNT,
@@ -95,6 +104,7 @@ export function buildSchedule(timetables: readonly Timetable[]): Schedule {
     findStation: (stopId) => stationsByStopId.get(stopId),
     findLine: (lineId) => linesById.get(lineId),
     linesByRouteId,
+    getCorridors: (stationId) => corridorsByStationId.get(stationId) ?? new Set(),
     findServiceDay: (serviceDate) => findServiceDayAt(getEpochDay(serviceDate)),
     listServiceDays,
   };

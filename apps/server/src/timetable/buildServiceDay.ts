@@ -20,7 +20,7 @@ const CALL_FIELDS = {
   arrivals: { isListed: 'canAlight', offsetSeconds: 'arrivalOffsetSeconds' },
 } as const;
 
-function memoize<Value>(computeValue: () => Value): () => Value {
+function createLazyGetter<Value>(computeValue: () => Value): () => Value {
   let value: Value | undefined;
   return () => (value ??= computeValue());
 }
@@ -68,9 +68,10 @@ export function buildServiceDay(
 ): ServiceDay {
   const startMs = getServiceDayStartMs(serviceDate, timetable.timeZone);
   const runs = listRuns(timetable, serviceDate, startMs);
-  const getRunsByTripId = memoize(() => new Map(runs.map((run) => [run.trip.id, run])));
-  const getRunsByTripNumber = memoize(() => groupBy(runs, (run) => run.trip.tripNumber));
-  const getRunsByPattern = memoize(() => groupBy(runs, (run) => run.trip.pattern));
+  const getRunsByTripId = createLazyGetter(() => new Map(runs.map((run) => [run.trip.id, run])));
+  const getRunsByTripNumber = createLazyGetter(() => groupBy(runs, (run) => run.trip.tripNumber));
+  const getRunsByLineId = createLazyGetter(() => groupBy(runs, (run) => run.trip.line.id));
+  const getRunsByPattern = createLazyGetter(() => groupBy(runs, (run) => run.trip.pattern));
   // A day that is evicted and built again must not get calls that refer to its former runs.
   const cacheKeyPrefix = randomBytes(8).toString('hex');
 
@@ -102,6 +103,7 @@ export function buildServiceDay(
     runs,
     findRun: (tripId) => getRunsByTripId().get(tripId),
     listRunsByTripNumber: (tripNumber) => getRunsByTripNumber().get(tripNumber) ?? [],
+    listRunsByLine: (lineId) => getRunsByLineId().get(lineId) ?? [],
     listDepartures: (stationId) => listCalls('departures', stationId),
     listArrivals: (stationId) => listCalls('arrivals', stationId),
   };

@@ -11,6 +11,7 @@ import { readStops } from './gtfs/readStops';
 import { readStopTimes } from './gtfs/readStopTimes';
 import { readTimeZone } from './gtfs/readTimeZone';
 import { readTrips } from './gtfs/readTrips';
+import { indexCorridorsByStation } from './indexCorridorsByStation';
 import { findServiceDateRange } from './ServiceCalendar';
 import { buildStations } from './stations/buildStations';
 import { StopPatternPool } from './StopPatternPool';
@@ -52,5 +53,6 @@ export async function parseTimetable(archive: Buffer, region: RegionConfig): Pro
     omittedRouteIds: [...routes.omittedRouteIds],
     services,
     patternsByStationId: patternPool.groupPatternsByStation(),
+    corridorsByStationId: indexCorridorsByStation(services),
   };
 }

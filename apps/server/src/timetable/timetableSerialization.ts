@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { Deserializer, Serializer } from 'node:v8';
 
+import { listTripTemplates } from './listTripTemplates';
 import type { Timetable, TripTemplate } from './Timetable';
 
 // A timetable in one worker message would block the receiving thread while it is deserialized.
@@ -10,9 +11,7 @@ import type { Timetable, TripTemplate } from './Timetable';
 const TEMPLATES_PER_BATCH = 100;
 
 function listBatches({ services }: Timetable): unknown[] {
-  const templates = [
-    ...new Set(services.flatMap((service) => [...service.templatesByTripId.values()])),
-  ];
+  const templates = listTripTemplates(services);
   const templateBatches: TripTemplate[][] = [];
   for (let index = 0; index < templates.length; index += TEMPLATES_PER_BATCH) {
     templateBatches.push(templates.slice(index, index + TEMPLATES_PER_BATCH));
