@@ -20,7 +20,7 @@ export interface IndexedJourney {
   timeMs: number;
   /** The number of preceding journeys with the same `timeMs`. */
   tieIndex: number;
-  /** The journeys that dominate this one for as long as they run. */
+  /** The journeys that dominate this one for as long as they are usable. */
   dominators: ScheduledJourney[];
 }
 

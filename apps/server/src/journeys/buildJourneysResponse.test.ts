@@ -142,6 +142,7 @@ describe('a dominated two-leg journey', () => {
   it.each([
     ['is cancelled', createCancellation({ tripId: 'laterWest' })],
     ['skips the origin', createSkippedStop({ tripId: 'laterWest', stopId: 'OA' })],
+    ['misses its connection', createDelay({ tripId: 'laterWest', delayMin: 8 })],
   ])('is kept when the better one %s', async (_description, tripUpdate) => {
     const trips = [WEST, laterWest, EAST];
 

@@ -5,7 +5,7 @@ import type { TransitState } from '../transit/TransitState';
 import type { IndexedJourney, JourneySearch } from './buildJourneyIndex';
 import { iterateJourneys } from './iterateJourneys';
 import type { JourneyCursor } from './JourneyCursor';
-import { type LiveJourney, resolveLiveJourney } from './resolveLiveJourney';
+import { isUsable, type LiveJourney, resolveLiveJourney } from './resolveLiveJourney';
 
 const PAGE_SIZE = 10;
 /** Spans the gap of a service that runs once a week. */
@@ -28,7 +28,7 @@ function isBeyondCursor({ timeMs, tieIndex }: IndexedJourney, cursor: JourneyCur
 }
 
 function isDominated({ dominators }: IndexedJourney, state: TransitState): boolean {
-  return dominators.some((dominator) => resolveLiveJourney(dominator, state).isServed);
+  return dominators.some((dominator) => isUsable(resolveLiveJourney(dominator, state)));
 }
 
 /** Lists, in ascending order, the `limit` undominated journeys that are nearest to `cursor`. */

@@ -76,7 +76,7 @@ function isSameVehicle(runs, firstLeg, onwardLeg) {
 
 function createJourney(legs, connectionCount) {
   return {
-    runKeys: legs.map(({ run }) => run.key),
+    legs,
     departureMin: legs[0].boarding.timeMin,
     arrivalMin: legs.at(-1).alighting.timeMin,
     connectionCount,
@@ -108,6 +108,14 @@ function isNoWorse(journey, otherJourney) {
   );
 }
 
+function missesConnection({ legs: [firstLeg, onwardLeg], connectionCount }) {
+  return (
+    connectionCount === 1 &&
+    firstLeg.alighting.timeMin + firstLeg.run.delayMin >=
+      onwardLeg.boarding.timeMin + onwardLeg.run.delayMin
+  );
+}
+
 /** Lists every journey from 24 hours ago onwards, in no particular order. */
 export function listExpectedJourneys(scenario, { originId, destId, arriveBy }) {
   const runs = listRuns(scenario);
@@ -119,13 +127,15 @@ export function listExpectedJourneys(scenario, { originId, destId, arriveBy }) {
     journeys.some(
       (otherJourney, otherIndex) =>
         !otherJourney.isCancelled &&
+        !missesConnection(otherJourney) &&
         isNoWorse(otherJourney, journey) &&
         (!isNoWorse(journey, otherJourney) || otherIndex < index),
     );
   return journeys
-    .filter((journey, index) => journey.runKeys.length === 1 || !isDominated(journey, index))
+    .filter((journey, index) => journey.legs.length === 1 || !isDominated(journey, index))
     .filter(
       ({ departureMin, arrivalMin }) =>
         (arriveBy ? arrivalMin : departureMin) >= scenario.nowMin - DAY_MIN,
-    );
+    )
+    .map(({ legs, ...journey }) => ({ ...journey, runKeys: legs.map(({ run }) => run.key) }));
 }
