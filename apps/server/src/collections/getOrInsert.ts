@@ -7,11 +7,11 @@ interface KeyValueStore<Key, Value> {
 export function getOrInsert<Key, Value>(
   store: KeyValueStore<Key, Value>,
   key: Key,
-  createValue: () => Value,
+  createValue: (key: Key) => Value,
 ): Value {
   let value = store.get(key);
   if (value === undefined) {
-    value = createValue();
+    value = createValue(key);
     store.set(key, value);
   }
   return value;

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { getOrInsert } from '../collections/getOrInsert';
 import { memoizeByObject } from '../collections/memoizeByObject';
 import type { Schedule } from './Schedule';
 
@@ -26,11 +27,6 @@ export class ScheduleCache<Value> {
     const entries = this.getEntries(schedule);
     // No id contains a control character.
     const key = keyParts.join('\n');
-    let entry = entries.get(key);
-    if (!entry) {
-      entry = { value: computeValue() };
-      entries.set(key, entry);
-    }
-    return entry.value;
+    return getOrInsert(entries, key, () => ({ value: computeValue() })).value;
   }
 }

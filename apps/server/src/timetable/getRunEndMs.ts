@@ -1,8 +1,7 @@
-import { SECOND_MS } from '@departure-tracker/domain';
-
 import type { ScheduledRun } from './Schedule';
+import { getLastCallIndex, getScheduledArrivalMs } from './scheduledCalls';
 
 /** Returns the scheduled arrival at the last call. */
-export function getRunEndMs({ startMs, trip }: ScheduledRun): number {
-  return startMs + (trip.pattern.calls.at(-1)?.arrivalOffsetSeconds ?? 0) * SECOND_MS;
+export function getRunEndMs(run: ScheduledRun): number {
+  return getScheduledArrivalMs(run, getLastCallIndex(run));
 }

@@ -7,6 +7,7 @@ import { FakeFeedSource } from '../fakes/FakeFeedSource';
 import { createTestLogger } from '../support/createTestLogger';
 import { FakeClock } from '../support/FakeClock';
 import { startTcpProxy } from '../support/startTcpProxy';
+import { toInstant } from '../support/torontoTime';
 
 export const TODAY = '2026-11-09';
 
@@ -14,7 +15,7 @@ export const TODAY = '2026-11-09';
 export async function createDeployment(databaseUrl, archive) {
   const databaseProxy = await startTcpProxy(databaseUrl);
   const database = createDatabase(databaseProxy.url);
-  const clock = new FakeClock(`${TODAY}T08:00:00-05:00`);
+  const clock = new FakeClock(toInstant('08:00', TODAY));
   const feedSource = new FakeFeedSource(archive, clock);
   const tasks = [];
 

@@ -1,9 +1,12 @@
 import { createSchedule } from '../../../test/factories/createSchedule';
+import { createState } from '../../../test/factories/createSnapshot';
 import { encodeFeedMessage } from '../../../test/feeds/encodeFeedMessage';
+import { MONDAY, toInstant } from '../../../test/support/torontoTime';
+import { buildTripRun } from '../../runs/buildTripRun';
 import { decodeFeedMessage } from './decodeFeedMessage';
 import { parseFeedMessage } from './parseFeedMessage';
 
-const nowMs = Date.parse('2026-11-09T13:00:00Z');
+const nowMs = Date.parse(toInstant('08:00'));
 const trip = { tripId: '1000' };
 const position = { latitude: 43.5, longitude: -79.5 };
 let schedule;
@@ -72,6 +75,16 @@ describe('a trip update', () => {
     expect(entities[0].stopTimeUpdates).toEqual([
       { stopId: 'OA', scheduleRelationship: 'SCHEDULED', departure: { timeMs: nowMs + 480_000 } },
     ]);
+  });
+
+  it('makes its run 8 minutes late with a time 480 seconds late and no delay', () => {
+    const stopTimeUpdate = [{ stopId: 'OA', departure: { time: nowMs / 1000 + 480 } }];
+    const run = schedule.findServiceDay(MONDAY).findRun('1000');
+
+    const { entities } = parseProtobuf('tripUpdates', [{ tripUpdate: { trip, stopTimeUpdate } }]);
+    const state = createState(schedule, toInstant('08:00'), { tripUpdates: entities });
+
+    expect(buildTripRun(run, state).delayMin).toBe(8);
   });
 
   it('takes its service date from startDate', () => {
