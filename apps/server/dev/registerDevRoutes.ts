@@ -29,7 +29,7 @@ const platformSchema = z.strictObject({
 const injectedAlertSchema = z.strictObject({
   header: alertTextSchema.min(1),
   body: alertTextSchema.default(''),
-  severity: alertSchema.shape.severity.default('warning'),
+  severity: alertSchema.shape.severity.unwrap().default('warning'),
   lineIds: z.array(idSchema).default([]),
   stationIds: z.array(idSchema).default([]),
 });

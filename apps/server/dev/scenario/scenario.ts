@@ -27,8 +27,11 @@ const scenarioSchema = z.strictObject({
   }),
   alerts: z.array(
     alertSchema
-      .pick({ id: true, header: true, body: true, severity: true })
-      .extend({ subject: z.enum(['hub', 'lastRailLine', 'nextCancelledRun']) }),
+      .pick({ id: true, header: true, body: true })
+      .extend({
+        severity: alertSchema.shape.severity.unwrap(),
+        subject: z.enum(['hub', 'lastRailLine', 'nextCancelledRun']),
+      }),
   ),
 });
 export type Scenario = z.infer<typeof scenarioSchema>;

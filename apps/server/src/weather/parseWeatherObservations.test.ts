@@ -87,7 +87,12 @@ it('returns only valid observations whatever value replaces a field', () => {
   const observationsSchema = z.array(
     weatherSchema
       .omit({ fetchedAt: true })
-      .extend({ ...coordinatesSchema.shape, gridPointId: idSchema, observedAt: z.date() }),
+      .extend({
+        ...coordinatesSchema.shape,
+        gridPointId: idSchema,
+        observedAt: z.date(),
+        iconCode: weatherSchema.shape.iconCode.unwrap(),
+      }),
   );
   const anyValue = fc.jsonValue({ stringUnit: 'binary', maxDepth: 2 });
   const anySky = fc.tuple(anyValue, anyValue).map(([text, icon]) => createSky(text, icon));

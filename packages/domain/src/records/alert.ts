@@ -11,6 +11,6 @@ export const alertSchema = z.object({
   body: z.string(),
   start: instantSchema,
   end: instantSchema.nullable(),
-  severity: z.enum(['info', 'warning', 'severe']),
+  severity: z.enum(['info', 'warning', 'severe']).catch('warning'),
 });
 export type Alert = z.infer<typeof alertSchema>;

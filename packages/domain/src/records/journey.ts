@@ -20,6 +20,7 @@ export const journeySchema = z.object({
   isSameVehicle: z.boolean(),
   connectionStatus: z
     .enum(['ok', 'atRisk', 'missed'])
+    .catch('atRisk')
     .nullable()
     .describe('Null unless the rider changes vehicle.'),
   onwardArriveAt: instantSchema

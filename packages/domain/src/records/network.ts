@@ -5,13 +5,16 @@ import { coordinatesSchema, idSchema } from './primitives';
 export const modeSchema = z.enum(['train', 'bus']);
 export type Mode = z.infer<typeof modeSchema>;
 
+/** Installed apps update late, so each enum in a response has a fallback for a later value. */
+const responseModeSchema = modeSchema.catch('bus');
+
 export const stationSchema = z.object({
   id: idSchema,
   name: z.string(),
   shortName: z.string().describe('The name without the suffix that the operator adds to stations.'),
   code: z.string(),
   ...coordinatesSchema.shape,
-  modes: z.array(modeSchema),
+  modes: z.array(responseModeSchema),
   isHub: z.boolean(),
 });
 export type Station = z.infer<typeof stationSchema>;
@@ -20,7 +23,7 @@ export const lineSchema = z.object({
   id: idSchema,
   name: z.string(),
   corridor: z.string().describe('Shared by lines that pair through the hub; otherwise the id.'),
-  mode: modeSchema,
+  mode: responseModeSchema,
   colour: z.string().regex(/^#[0-9A-F]{6}$/),
 });
 export type Line = z.infer<typeof lineSchema>;
@@ -44,7 +47,7 @@ export const regionSchema = z.object({
   timeZone: z.string(),
   hubStationId: idSchema,
   attribution: z.array(attributionSchema),
-  guarantee: guaranteeSchema.nullable(),
+  guarantee: guaranteeSchema.extend({ modes: z.array(responseModeSchema) }).nullable(),
   isSampleData: z.boolean().describe('True when live data is simulated. The app says so.'),
 });
 export type Region = z.infer<typeof regionSchema>;

@@ -26,7 +26,7 @@ export const notificationLogSchema = z.object({
   id: z.uuid(),
   favouriteId: z.uuid().nullable().describe('Null for an arrival subscription.'),
   serviceDate: calendarDateSchema,
-  kind: notificationKindSchema,
+  kind: notificationKindSchema.catch('disruption'),
   sentAt: instantSchema,
   title: z.string(),
   body: z.string(),

@@ -5,13 +5,9 @@ import { calendarDateSchema, idSchema, instantSchema } from './primitives';
 /** A run this late or later is delayed. */
 export const DELAYED_THRESHOLD_MIN = 5;
 
-export const tripStatusSchema = z.enum([
-  'scheduled',
-  'running',
-  'delayed',
-  'cancelled',
-  'completed',
-]);
+export const tripStatusSchema = z
+  .enum(['scheduled', 'running', 'delayed', 'cancelled', 'completed'])
+  .catch('scheduled');
 export type TripStatus = z.infer<typeof tripStatusSchema>;
 
 export const stopTimeSchema = z.object({
