@@ -1,17 +1,17 @@
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { themes } from '../../apps/mobile/src/theme/themes';
 import { launchApp } from '../support/launchApp';
-import { createInstant } from '../support/timetable';
 import { findText, openTab } from '../support/ui';
 
 async function loadDashboard() {
-  const session = await launchApp({ now: createInstant('07:30') });
+  const session = await launchApp({ now: toInstant('07:30') });
   await findText('Updated 07:30');
   return session;
 }
 
 it('shows the time of the last update in a banner', async () => {
   const { device, server } = await loadDashboard();
-  server.clock.setTime(createInstant('07:35'));
+  server.clock.setTime(toInstant('07:35'));
 
   device.setOnline(false);
 

@@ -1,3 +1,4 @@
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
@@ -5,7 +6,7 @@ import { chromium } from 'playwright-core';
 
 import { startTestServer } from '../../apps/server/test/support/startTestServer';
 import { waitUntil } from '../../apps/server/test/support/waitUntil';
-import { createInstant, TRIPS } from '../support/timetable';
+import { TRIPS } from '../support/timetable';
 
 function findChromium() {
   return (
@@ -47,7 +48,7 @@ let preview;
 let browser;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: createInstant('07:30'), gtfs: { trips: TRIPS } });
+  server = await startTestServer({ now: toInstant('07:30'), gtfs: { trips: TRIPS } });
   preview = await startPreview(server.url);
   browser = await chromium.launch({ executablePath: findChromium() });
 });

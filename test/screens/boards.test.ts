@@ -1,13 +1,15 @@
+import { toInstant } from '../../apps/server/test/support/torontoTime';
+import { createGtfsArchive } from '../../apps/server/test/factories/createGtfsArchive';
 import { themes } from '../../apps/mobile/src/theme/themes';
 import { createAlert, createDelay } from '../../apps/server/test/factories/createSnapshot';
 import { openHubBoard, openStationBoard } from '../support/flows';
 import { launchApp } from '../support/launchApp';
-import { createInstant } from '../support/timetable';
-import { findText, listRowLabels, pressControl } from '../support/ui';
+import { TRIPS } from '../support/timetable';
+import { findText, listRowLabels, pressControl, findLabel } from '../support/ui';
 
 describe('Hub Board', () => {
   it('lists the departures of the next 90 minutes', async () => {
-    await launchApp({ now: createInstant('07:30') });
+    await launchApp({ now: toInstant('07:30') });
 
     await openHubBoard();
 
@@ -30,6 +32,16 @@ describe('Hub Board', () => {
     await pressControl(filter, 'radio');
 
     expect((await listRowLabels()).map((label) => label.slice(0, 5))).toEqual(expectedTimes);
+  });
+
+  it('keeps the time, destination, status and platform of a row at 200% text', async () => {
+    await launchApp({ fontScale: 2 });
+
+    await openHubBoard();
+
+    expect(await findLabel(/^07:50 train/)).toHaveTextContent(
+      ['07:50', 'TBA', 'LW', 'Burlington GO', 'Scheduled'].join(''),
+    );
   });
 
   it('names the origin of each arrival', async () => {
@@ -58,8 +70,8 @@ describe('a platform change at 07:31', () => {
       feeds: { hubPlatforms: [{ tripNumber: '1001', platform: '9' }] },
     });
     const changedFeeds = { hubPlatforms: [{ tripNumber: '1001', platform: '11' }] };
-    await publishFeeds(changedFeeds, createInstant('07:31'));
-    await publishFeeds(changedFeeds, createInstant(time));
+    await publishFeeds(changedFeeds, toInstant('07:31'));
+    await publishFeeds(changedFeeds, toInstant(time));
     await openHubBoard();
     await findText(`Updated ${time}`);
   }
@@ -85,7 +97,7 @@ describe('a platform change at 07:31', () => {
 
 describe('Station Board', () => {
   it('shows the next departure beyond an empty window', async () => {
-    await launchApp({ now: createInstant('12:00') });
+    await launchApp({ now: toInstant('12:00') });
 
     await openStationBoard('Oakville');
 
@@ -93,6 +105,23 @@ describe('Station Board', () => {
     expect(await listRowLabels()).toEqual([
       expect.stringContaining('17:40 train to Burlington GO'),
     ]);
+  });
+
+  it('says that its station has left the timetable', async () => {
+    const { server, pollScreen } = await launchApp({
+      gtfs: {
+        stops: [{ id: 'OLD', name: 'Old Mill', lat: 43.2, lon: -79.2 }],
+        trips: [...TRIPS, { id: '18020', lineId: '18', stops: 'OLD 08:00, 02300 09:00' }],
+      },
+    });
+    await openStationBoard('Old Mill');
+    server.feedSource.setArchive(createGtfsArchive({ trips: TRIPS }));
+    server.clock.setTime(toInstant('19:30'));
+    await server.refreshTimetable();
+
+    await pollScreen();
+
+    expect(await findText('This station is no longer in the timetable')).toBeOnTheScreen();
   });
 
   it('opens a departure from this station', async () => {

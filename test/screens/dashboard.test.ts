@@ -1,24 +1,23 @@
-import { fireEvent, waitFor } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
+import { waitFor } from '@testing-library/react-native';
 
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { createCancellation, createDelay } from '../../apps/server/test/factories/createSnapshot';
 import { chooseStation } from '../support/flows';
 import { launchApp } from '../support/launchApp';
-import { createInstant } from '../support/timetable';
 import {
   findControl,
   findLabel,
   findTestId,
   findText,
-  getVisibleScreen,
   pressControl,
+  pullToRefresh,
 } from '../support/ui';
 
 describe('leave-time card', () => {
   it('counts down to the leave time of the next favourite', async () => {
     await launchApp({
-      now: createInstant('07:32'),
+      now: toInstant('07:32'),
       favourites: [createFavourite({ schedDepTime: '08:00', accessTimeMin: 15 })],
     });
 
@@ -36,6 +35,15 @@ describe('leave-time card', () => {
     expect(await findText('Leave by 08:04 for the 08:20')).toBeOnTheScreen();
   });
 
+  it('labels the alternative to a run that is 30 minutes late', async () => {
+    await launchApp({
+      favourites: [createFavourite()],
+      feeds: { tripUpdates: [createDelay({ tripId: '1000', delayMin: 30 })] },
+    });
+
+    expect(await findText('Next best trip')).toBeOnTheScreen();
+  });
+
   it("counts down on Saturday to Friday's 24:20", async () => {
     const favourite = createFavourite({
       originId: 'UN',
@@ -45,7 +53,7 @@ describe('leave-time card', () => {
       accessTimeMin: 4,
     });
 
-    await launchApp({ now: createInstant('00:05', '2026-11-14'), favourites: [favourite] });
+    await launchApp({ now: toInstant('00:05', '2026-11-14'), favourites: [favourite] });
 
     expect(await findText('Leave in 10 min')).toBeOnTheScreen();
   });
@@ -76,10 +84,10 @@ describe('home station', () => {
   });
 
   it("counts down by the server's clock when the phone's is 4 minutes fast", async () => {
-    const clock = { getNowMs: () => Date.parse(createInstant('08:01')) };
+    const clock = { getNowMs: () => Date.parse(toInstant('08:01')) };
 
     await launchApp({
-      now: createInstant('07:57'),
+      now: toInstant('07:57'),
       prefs: { homeStationId: 'OA' },
       deviceOptions: { clock },
     });
@@ -105,12 +113,20 @@ it('leads from "No favourites yet" to Trip Finder', async () => {
   expect(await findTestId('screen-TripFinder')).toBeOnTheScreen();
 });
 
+it('opens Settings when the server has never answered', async () => {
+  await launchApp({ deviceOptions: { isOnline: false } });
+
+  await pressControl('Settings');
+
+  expect(await findControl('Delete my data')).toBeOnTheScreen();
+});
+
 it('fetches new data on pull to refresh', async () => {
   const { publishFeeds } = await launchApp();
   await findText('Updated 07:30');
-  await publishFeeds({}, createInstant('07:31'));
+  await publishFeeds({}, toInstant('07:31'));
 
-  fireEvent(getVisibleScreen().UNSAFE_getByType(RefreshControl), 'refresh');
+  pullToRefresh();
 
   expect(await findText('Updated 07:31')).toBeOnTheScreen();
 });
@@ -146,12 +162,12 @@ describe('weather', () => {
   });
 
   it('is hidden once it is older than 60 minutes', async () => {
-    const { device, server } = await launchApp({ now: createInstant('07:30') });
+    const { device, server } = await launchApp({ now: toInstant('07:30') });
     const weather = await findLabel(/^Weather/);
     device.setOnline(false);
     device.setForeground(false);
 
-    server.clock.setTime(createInstant('08:31'));
+    server.clock.setTime(toInstant('08:31'));
     device.setForeground(true);
 
     await waitFor(() => expect(weather).not.toBeOnTheScreen());

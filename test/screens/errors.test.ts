@@ -1,3 +1,4 @@
+import { waitUntil } from '../../apps/server/test/support/waitUntil';
 import { fakeComponents } from '../../apps/mobile/test/fakes/fakeComponents';
 import { launchApp } from '../support/launchApp';
 import { findTestId, findText, openTab, pressControl } from '../support/ui';
@@ -32,6 +33,23 @@ describe('a render error', () => {
     await pressControl('Try again');
 
     expect(await findTestId('vehicle-map')).toBeOnTheScreen();
+  });
+
+  it('can be recovered from when a cached response causes it', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const { device, relaunchApp } = await launchApp();
+    await waitUntil(() => device.storedItems.get('queryCache')?.includes('"stopTime"'));
+    jest
+      .spyOn(device.storage, 'getItem')
+      .mockImplementation((key) => device.storedItems.get(key)?.replaceAll('"stopTime"', '"stop"'));
+    device.setOnline(false);
+    await relaunchApp();
+    await findText('Something went wrong');
+    device.setOnline(true);
+
+    await pressControl('Try again');
+
+    expect(await findText('07:50')).toBeOnTheScreen();
   });
 });
 

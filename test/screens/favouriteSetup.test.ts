@@ -1,7 +1,7 @@
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { openFavouriteSetup } from '../support/flows';
 import { launchApp } from '../support/launchApp';
-import { createInstant } from '../support/timetable';
 import {
   findControl,
   findLabel,
@@ -65,6 +65,38 @@ it('takes the departure time of a newly chosen boarding stop', async () => {
   expect(await findLabel(/^08:08 train from Clarkson to Union Station/)).toBeOnTheScreen();
 });
 
+it('offers only the stops where riders can board', async () => {
+  const stops = 'OA 08:00, CL 08:08, EX 08:22 noPickup, UN 08:30';
+  await launchApp({
+    gtfs: { trips: [{ id: '1000', lineId: 'LW', stops }] },
+    favourites: [createFavourite()],
+  });
+  await editFavourite();
+
+  await pressControl(/^From:/);
+
+  expect(await findLabel('From')).toHaveTextContent(['Oakville GO', 'Clarkson GO'].join(''));
+});
+
+it('says which day a trip after midnight belongs to', async () => {
+  await launchApp({ now: toInstant('23:50') });
+
+  await pressControl(/^00:20 train/);
+  await pressControl('Add to favourites');
+
+  expect(await findText(/Fri means Friday night/)).toBeOnTheScreen();
+});
+
+it('leads from a duplicate to the saved favourite', async () => {
+  await launchApp({ favourites: [createFavourite({ accessTimeMin: 22 })] });
+  await pressControl(/^08:00 train to/);
+  await pressControl('In favourites');
+
+  await pressControl('Edit saved favourite');
+
+  expect(await findLabel('22 minutes')).toBeOnTheScreen();
+});
+
 it('moves the leave time with the time from door to platform', async () => {
   await launchApp({ favourites: [createFavourite({ accessTimeMin: 15 })] });
   await editFavourite();
@@ -83,7 +115,7 @@ it('sends a reminder at the leave time once it is switched on', async () => {
 
   await pressControl('Time to leave', 'switch');
   await pressControl('Save favourite');
-  await publishFeeds({}, createInstant('07:44'));
+  await publishFeeds({}, toInstant('07:44'));
 
   expect(await deliverPushes()).toMatchObject([{ data: { kind: 'departureReminder' } }]);
 });

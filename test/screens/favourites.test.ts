@@ -1,3 +1,5 @@
+import { toInstant } from '../../apps/server/test/support/torontoTime';
+import { AccessibilityInfo } from 'react-native';
 import { fireEvent } from '@testing-library/react-native';
 
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
@@ -7,8 +9,15 @@ import {
   createSkippedStop,
 } from '../../apps/server/test/factories/createSnapshot';
 import { launchApp } from '../support/launchApp';
-import { createInstant, THROUGH_TRIP } from '../support/timetable';
-import { findLabel, findTestId, findText, openTab, pressControl } from '../support/ui';
+import { THROUGH_TRIP } from '../support/timetable';
+import {
+  findLabel,
+  findTestId,
+  findText,
+  openTab,
+  pressControl,
+  pullToRefresh,
+} from '../support/ui';
 
 async function openFavourites(options = {}) {
   const session = await launchApp({ favourites: [createFavourite()], ...options });
@@ -18,12 +27,12 @@ async function openFavourites(options = {}) {
 
 describe('status chip', () => {
   it.each([
-    ['Scheduled', createInstant('07:30'), []],
-    ['On time', createInstant('07:30'), [createDelay({ tripId: '1000', delayMin: 0 })]],
-    ['Running', createInstant('08:10'), [createDelay({ tripId: '1000', delayMin: 0 })]],
-    ['Cancelled', createInstant('07:30'), [createCancellation({ tripId: '1000' })]],
-    ['Not stopping', createInstant('07:30'), [createSkippedStop({ tripId: '1000', stopId: 'OA' })]],
-    ['Not running today', createInstant('07:30', '2026-11-14'), []],
+    ['Scheduled', toInstant('07:30'), []],
+    ['On time', toInstant('07:30'), [createDelay({ tripId: '1000', delayMin: 0 })]],
+    ['Running', toInstant('08:10'), [createDelay({ tripId: '1000', delayMin: 0 })]],
+    ['Cancelled', toInstant('07:30'), [createCancellation({ tripId: '1000' })]],
+    ['Not stopping', toInstant('07:30'), [createSkippedStop({ tripId: '1000', stopId: 'OA' })]],
+    ['Not running today', toInstant('07:30', '2026-11-14'), []],
   ])('reads "%s"', async (expectedText, now, tripUpdates) => {
     await openFavourites({ now, feeds: { tripUpdates } });
 
@@ -69,7 +78,44 @@ describe('after a timetable change', () => {
   });
 });
 
+it('says that the timetable is not published when the next run is after its end', async () => {
+  await openFavourites({
+    now: toInstant('12:00', '2026-11-27'),
+    gtfs: { endDate: '2026-11-29' },
+  });
+
+  expect(await findText('Timetable not published yet')).toBeOnTheScreen();
+});
+
+it('logs no error on pull to refresh without favourites', async () => {
+  const errorSpy = jest.spyOn(console, 'error');
+  const { waitForRequests } = await openFavourites({ favourites: [] });
+  await findText('Find a trip');
+
+  pullToRefresh();
+  await waitForRequests();
+
+  expect(errorSpy).not.toHaveBeenCalled();
+});
+
 describe('deletion', () => {
+  it('is offered in Favourite Setup', async () => {
+    await openFavourites();
+    await pressControl(/^08:00 train from/);
+
+    await pressControl('Delete favourite');
+
+    expect(await findText('Deleted the 08:00')).toBeOnTheScreen();
+  });
+
+  it('is announced to a screen reader', async () => {
+    await openFavourites();
+
+    fireEvent(await findTestId('swipe-row'), 'delete');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Deleted the 08:00');
+  });
+
   it('follows a swipe', async () => {
     await openFavourites();
 

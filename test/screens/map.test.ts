@@ -1,9 +1,9 @@
-import { fireEvent, within } from '@testing-library/react-native';
+import { toInstant, MONDAY } from '../../apps/server/test/support/torontoTime';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { createDelay } from '../../apps/server/test/factories/createSnapshot';
 import { openTrip } from '../support/flows';
 import { launchApp } from '../support/launchApp';
-import { createInstant, TODAY } from '../support/timetable';
 import {
   findControl,
   findLabel,
@@ -15,7 +15,7 @@ import {
   pressControl,
 } from '../support/ui';
 
-const now = createInstant('08:02');
+const now = toInstant('08:02');
 const updatedAtMs = Date.parse(now);
 
 const feeds = {
@@ -40,6 +40,32 @@ it('centres on the rider', async () => {
   expect(map.props.centre).toEqual(device.position);
 });
 
+describe('when the rider moves', () => {
+  async function moveRider({ device, map, pollScreen }, position) {
+    device.position = position;
+    await pollScreen();
+    await waitFor(() => expect(map.props.userPosition).toEqual(position));
+  }
+
+  it('leaves the camera alone after 500 m', async () => {
+    const session = await openMap();
+    const { centre } = session.map.props;
+
+    await moveRider(session, { lat: 43.4554, lon: -79.6769 });
+
+    expect(session.map.props.centre).toBe(centre);
+  });
+
+  it('centres on the rider again after 30 km', async () => {
+    const session = await openMap();
+    await pressControl('Centre on my location');
+
+    await moveRider(session, { lat: 43.64, lon: -79.4 });
+
+    expect(session.map.props.centre).toEqual({ lat: 43.64, lon: -79.4 });
+  });
+});
+
 it('draws the vehicles within 15 km, with their heading', async () => {
   const { map } = await openMap();
 
@@ -54,7 +80,7 @@ it('draws the vehicles within 15 km, with their heading', async () => {
 it('shows the line, destination and delay of a tapped vehicle', async () => {
   const { map } = await openMap();
 
-  fireEvent(map, 'selectVehicle', `${TODAY}/1000`);
+  fireEvent(map, 'selectVehicle', `${MONDAY}/1000`);
 
   expect(await listRowLabels(/train/, await findTestId('vehicle-card'))).toEqual([
     'Lakeshore West train to Union Station GO, delayed 6 minutes.',

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { skipOnboarding } from '../support/flows';
 
 import { launchApp } from '../support/launchApp';
 import { findControl, findLabel, findTestId, findText, openTab, pressControl } from '../support/ui';
@@ -45,9 +45,7 @@ describe('Onboarding', () => {
   it('requests nothing when both steps are skipped', async () => {
     const { device } = await launchFirstTime();
 
-    await pressControl('Continue');
-    await pressControl('Skip');
-    await pressControl('Skip');
+    await skipOnboarding();
     await findTestId('screen-Dashboard');
 
     expect(device.permissions.requestPermission).not.toHaveBeenCalled();
@@ -72,15 +70,34 @@ it('links from Favourites to system settings when notifications are blocked', as
   expect(device.permissions.openSystemSettings).toHaveBeenCalledWith('notifications');
 });
 
-it('opens system settings when a request reveals that the permission is blocked', async () => {
-  const { device } = await launchApp({
-    deviceOptions: createDeviceOptions('denied', { promptResult: 'blocked' }),
+describe('a request that ends as blocked', () => {
+  async function refuseNotifications() {
+    const { device } = await launchApp({
+      deviceOptions: createDeviceOptions('denied', { promptResult: 'blocked' }),
+    });
+    await openTab('Favourites');
+    await pressControl('Turn on notifications');
+    await findControl('Open settings');
+    return device;
+  }
+
+  it('does not open system settings unasked', async () => {
+    const device = await refuseNotifications();
+
+    expect(device.permissions.openSystemSettings).not.toHaveBeenCalled();
   });
-  await openTab('Favourites');
 
-  await pressControl('Turn on notifications');
+  it('still links to system settings after Android reports it as denied', async () => {
+    const device = await refuseNotifications();
 
-  await waitFor(() => expect(device.permissions.openSystemSettings).toHaveBeenCalled());
+    device.permissionStatuses = { location: 'granted', notifications: 'denied' };
+    device.setForeground(true);
+    await openTab('Stations');
+    await findText('Nearest stops');
+    await openTab('Favourites');
+
+    expect(await findControl('Open settings')).toBeOnTheScreen();
+  });
 });
 
 it('shows the nearest stops once a skipped permission is granted', async () => {

@@ -1,7 +1,8 @@
+import { MONDAY } from '../../apps/server/test/support/torontoTime';
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { createDelay } from '../../apps/server/test/factories/createSnapshot';
 import { launchApp } from '../support/launchApp';
-import { THROUGH_TRIP, TODAY } from '../support/timetable';
+import { THROUGH_TRIP } from '../support/timetable';
 import { findControl, findTestId, findText } from '../support/ui';
 
 const DELAYED_FEEDS = { tripUpdates: [createDelay({ tripId: '1000', delayMin: 8 })] };
@@ -19,6 +20,16 @@ it('delivers to the latest token of the device', async () => {
   expect(await deliverPushes()).toMatchObject([{ to: 'token-2' }]);
 });
 
+it('keeps the favourites when the device reports a token that the server would refuse', async () => {
+  const { device, relaunchApp, waitForSync } = await launchApp({ favourites: [createFavourite()] });
+  await waitForSync();
+
+  device.replacePushToken('');
+  await relaunchApp();
+
+  expect(await findText('Leave by 07:44 for the 08:00')).toBeOnTheScreen();
+});
+
 it("opens the favourite's journey when its push is tapped", async () => {
   const { device, deliverPushes } = await launchApp({
     favourites: [createFavourite(THROUGH_TRIP)],
@@ -34,7 +45,7 @@ it("opens the favourite's journey when its push is tapped", async () => {
 
 it('opens Trip Detail for a push that launches the app', async () => {
   await launchApp({
-    deviceOptions: { launchPushData: { kind: 'disruption', tripId: '1002', serviceDate: TODAY } },
+    deviceOptions: { launchPushData: { kind: 'disruption', tripId: '1002', serviceDate: MONDAY } },
   });
 
   expect(await findText('Arrives at Union Station GO at 08:50')).toBeOnTheScreen();
@@ -43,7 +54,7 @@ it('opens Trip Detail for a push that launches the app', async () => {
 it('explains a tapped push whose trip has left the timetable', async () => {
   await launchApp({
     deviceOptions: {
-      launchPushData: { kind: 'disruption', tripId: 'withdrawn', serviceDate: TODAY },
+      launchPushData: { kind: 'disruption', tripId: 'withdrawn', serviceDate: MONDAY },
     },
   });
 

@@ -1,8 +1,8 @@
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { themes } from '../../apps/mobile/src/theme/themes';
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { createDelay } from '../../apps/server/test/factories/createSnapshot';
 import { launchApp } from '../support/launchApp';
-import { createInstant } from '../support/timetable';
 import { findTestId, findText, pressBack, pressControl } from '../support/ui';
 
 const DELAYED_FEEDS = { tripUpdates: [createDelay({ tripId: '1000', delayMin: 8 })] };
@@ -44,7 +44,7 @@ it('sends no push once notifications are switched off', async () => {
 
 it('sends a push 100 minutes ahead once the lead time is 105 minutes', async () => {
   const { deliverPushes } = await openSettings({
-    now: createInstant('06:20'),
+    now: toInstant('06:20'),
     feeds: DELAYED_FEEDS,
   });
 

@@ -1,3 +1,6 @@
+import { readStoredState } from '../../apps/mobile/src/store/storedState';
+import { skipOnboarding } from '../support/flows';
+import { failRequests, interceptResponse } from '../support/requests';
 import { waitFor } from '@testing-library/react-native';
 
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
@@ -99,6 +102,31 @@ describe('"Delete my data"', () => {
     expect([...device.storedItems.values()].join()).not.toMatch(
       /schedDepTime|boardRows|"homeStationId":"OA"/,
     );
+  });
+
+  it('does not count an earlier PUT as the registration of the new id', async () => {
+    const { device } = await launchSynchronisedApp();
+    const interception = interceptResponse('/installations/');
+    device.replacePushToken('token-2');
+    const deliverResponse = await interception;
+
+    await deleteData();
+    await findControl('Continue');
+    deliverResponse();
+    await waitUntil(() => device.secretsByInstallId.size === 0);
+
+    expect(readStoredState(device).installation.confirmedRevision).toBeNull();
+  });
+
+  it('registers the new id while the DELETE of the old one fails', async () => {
+    const { server } = await launchSynchronisedApp();
+    const [oldInstallId] = await listInstallIds(server);
+    failRequests(oldInstallId);
+
+    await deleteData();
+    await skipOnboarding();
+
+    await waitFor(async () => expect(await listInstallIds(server)).toHaveLength(2));
   });
 
   it('removes the secret once the server has confirmed', async () => {

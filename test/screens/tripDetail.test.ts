@@ -1,3 +1,5 @@
+import { toInstant, MONDAY } from '../../apps/server/test/support/torontoTime';
+import { waitFor } from '@testing-library/react-native';
 import {
   createAlert,
   createCancellation,
@@ -6,8 +8,15 @@ import {
 } from '../../apps/server/test/factories/createSnapshot';
 import { openFavouriteSetup, openTrip } from '../support/flows';
 import { launchApp } from '../support/launchApp';
-import { createInstant } from '../support/timetable';
-import { findLabel, findText, listRowLabels, openTab, pressControl } from '../support/ui';
+import {
+  findLabel,
+  findText,
+  listRowLabels,
+  openTab,
+  pressControl,
+  findControl,
+  getVisibleScreen,
+} from '../support/ui';
 
 const DELAYED_FEEDS = { tripUpdates: [createDelay({ tripId: '1000', delayMin: 8 })] };
 
@@ -39,6 +48,15 @@ it('leads from a cancelled trip to Alternatives', async () => {
   expect(firstResult).toContain('08:20 train');
 });
 
+it('lists the alternatives around a cancelled trip that is hours ahead', async () => {
+  await launchApp({ feeds: { tripUpdates: [createCancellation({ tripId: '1004' })] } });
+  await openTrip('Oakville', 'Union', '09:00');
+
+  await pressControl('See alternatives');
+
+  expect(await listRowLabels()).toEqual([expect.stringContaining('10:00 train')]);
+});
+
 it("shows an alert on the trip's line", async () => {
   await launchApp({
     feeds: { alerts: [createAlert({ lineIds: ['LW'], header: 'Signal problem' })] },
@@ -58,6 +76,15 @@ it('shows the stops before the origin on request', async () => {
   expect(await findLabel('Burlington GO, 07:45.')).toBeOnTheScreen();
 });
 
+it('counts the passed stops that it hides', async () => {
+  await launchApp({
+    now: toInstant('08:20'),
+    deviceOptions: { launchPushData: { tripId: '1000', serviceDate: MONDAY } },
+  });
+
+  expect(await findLabel('Burlington GO, 07:45, Then 1 more stop, departed.')).toBeOnTheScreen();
+});
+
 it('makes a pressed stop the destination', async () => {
   await launchApp();
   await openTrip('Oakville', 'Union', '08:00');
@@ -65,6 +92,46 @@ it('makes a pressed stop the destination', async () => {
   await pressControl(/^Clarkson GO/);
 
   expect(await findText('Arrives at Clarkson GO at 08:08')).toBeOnTheScreen();
+});
+
+it.each([
+  ['a stop without drop-off', 'OA 08:00, CL 08:08, PO 08:15 noDropOff, UN 08:30'],
+  ['a second call at the origin', 'OA 08:00, CL 08:08, UN 08:30, OA 09:00'],
+  ['a second call at a station', 'OA 08:00, CL 08:08, UN 08:30, CL 08:50'],
+])('does not offer %s as the destination', async (_description, stops) => {
+  await launchApp({ gtfs: { trips: [{ id: '1000', lineId: 'LW', stops }] } });
+  await openTrip('Oakville', 'Clarkson', '08:00');
+  await pressControl('Show all stops');
+
+  await pressControl(/^Union Station GO/);
+  await findControl(/^Clarkson GO, 08:08/);
+
+  expect(getVisibleScreen().getAllByHintText('Makes this stop the destination')).toHaveLength(1);
+});
+
+it('reports a share sheet that fails to open', async () => {
+  const shareError = new Error('No activity found');
+  const { device } = await launchApp();
+  device.dialogs.shareText.mockRejectedValue(shareError);
+  await pressControl(/^07:50 train/);
+
+  await pressControl('Share');
+
+  await waitFor(() => expect(device.monitoring.captureError).toHaveBeenCalledWith(shareError));
+});
+
+it('shares the status of a trip that leaves after midnight', async () => {
+  const { device } = await launchApp({
+    now: toInstant('23:50'),
+    feeds: { tripUpdates: [createDelay({ tripId: '1099', delayMin: 8 })] },
+  });
+  await pressControl(/^00:20 train/);
+
+  await pressControl('Share');
+
+  expect(device.dialogs.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('(Tomorrow, delayed 8 minutes)'),
+  );
 });
 
 it('shares the arrival time as text', async () => {
@@ -90,7 +157,7 @@ describe('Watch', () => {
   it('sends a push 15 minutes before the arrival', async () => {
     const { publishFeeds, deliverPushes } = await watchTrip();
 
-    await publishFeeds({}, createInstant('08:15'));
+    await publishFeeds({}, toInstant('08:15'));
 
     expect(await deliverPushes()).toMatchObject([
       { data: { kind: 'arrivalReminder', tripId: '1000' } },
@@ -102,9 +169,19 @@ describe('Watch', () => {
 
     await pressControl('Watch', 'switch');
     await waitForSync();
-    await publishFeeds({}, createInstant('08:15'));
+    await publishFeeds({}, toInstant('08:15'));
 
     expect(await deliverPushes()).toEqual([]);
+  });
+
+  it('lists a missed connection by the arrival of the next onward run', async () => {
+    await launchApp({ feeds: { tripUpdates: [createDelay({ tripId: '1002', delayMin: 10 })] } });
+    await openTrip('Oakville', 'Pickering', '08:30');
+    await pressControl('Watch', 'switch');
+
+    await openTab('Favourites');
+
+    expect(await findLabel(/connection missed, arrives at 10:08/)).toBeOnTheScreen();
   });
 
   it('lists the trip in Favourites by its arrival', async () => {
@@ -122,8 +199,8 @@ describe('punctuality', () => {
     for (const [dayIndex, delayMin] of delaysMin.entries()) {
       const date = `2026-11-${10 + dayIndex}`;
       const feeds = { tripUpdates: [createDelay({ tripId: '1002', delayMin })] };
-      await publishFeeds(feeds, createInstant(`08:${49 + delayMin}`, date));
-      await publishFeeds(feeds, createInstant(`08:${50 + delayMin}`, date));
+      await publishFeeds(feeds, toInstant(`08:${49 + delayMin}`, date));
+      await publishFeeds(feeds, toInstant(`08:${50 + delayMin}`, date));
       await server.deliverNotifications();
     }
     await pollScreen();

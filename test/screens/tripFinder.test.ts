@@ -1,7 +1,7 @@
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { createDelay } from '../../apps/server/test/factories/createSnapshot';
 import { chooseStation, pickDate, pickTime, searchTrips } from '../support/flows';
 import { launchApp } from '../support/launchApp';
-import { createInstant } from '../support/timetable';
 import {
   findControl,
   findLabel,
@@ -63,14 +63,50 @@ it('remembers the last search after a relaunch', async () => {
 });
 
 it('finds a run that is under way through "Earlier trips"', async () => {
-  await launchApp({ now: createInstant('08:10') });
+  await launchApp({ now: toInstant('08:10') });
   await searchTrips('Oakville', 'Union');
 
   await pressControl('Earlier trips');
 
   expect(
-    await findLabel('08:00 train, arrives 08:30, 30 minutes, direct, scheduled.'),
+    await findLabel('08:00 train, arrives 08:30, 30 minutes, direct, scheduled, Departed.'),
   ).toBeOnTheScreen();
+});
+
+it('starts from now again when the rider returns hours after "Earlier trips"', async () => {
+  const { device, publishFeeds } = await launchApp({ now: toInstant('08:10') });
+  await searchTrips('Oakville', 'Union');
+  await pressControl('Earlier trips');
+  await findLabel(/Yesterday/);
+  device.setForeground(false);
+  await publishFeeds({}, toInstant('09:50'));
+
+  device.setForeground(true);
+  await findText('Updated 09:50');
+
+  const [firstResult] = await listRowLabels();
+  expect(firstResult).toBe('10:00 train, arrives 10:30, 30 minutes, direct, scheduled.');
+});
+
+it('gives the update time of the oldest page', async () => {
+  const { publishFeeds } = await launchApp({ now: toInstant('08:10:50') });
+  await searchTrips('Oakville', 'Union');
+  await findText('Updated 08:10');
+  await publishFeeds({}, toInstant('08:11:10'));
+
+  await pressControl('Earlier trips');
+  await findLabel(/Yesterday/);
+
+  expect(await findText(/^Updated/)).toHaveTextContent('Updated 08:10');
+});
+
+it('asks for a time when "Arrive by" replaces "Leave now"', async () => {
+  await launchApp();
+  await openTab('TripFinder');
+
+  await pressControl('Arrive by', 'radio');
+
+  expect(await findTestId('time-picker')).toBeOnTheScreen();
 });
 
 it('lists the last trip that is in time first for "Arrive by"', async () => {
@@ -104,6 +140,14 @@ it('says that the timetable is not published for a date after its end', async ()
 
   await pressControl('Leave at', 'radio');
   await pickDate('2026-11-30');
+
+  expect(await findText('Timetable not published yet')).toBeOnTheScreen();
+});
+
+it('says that the timetable is not published after the last trip of its last day', async () => {
+  await launchApp({ now: toInstant('12:00', '2026-11-27'), gtfs: { endDate: '2026-11-27' } });
+
+  await searchTrips('Oakville', 'Union');
 
   expect(await findText('Timetable not published yet')).toBeOnTheScreen();
 });

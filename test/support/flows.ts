@@ -2,6 +2,12 @@ import { fireEvent } from '@testing-library/react-native';
 
 import { findLabel, findTestId, openTab, pressControl } from './ui';
 
+export async function skipOnboarding() {
+  await pressControl('Continue');
+  await pressControl('Skip');
+  await pressControl('Skip');
+}
+
 export async function chooseStation(name) {
   fireEvent.changeText(await findLabel('Search stations'), name);
   await pressControl(new RegExp(`^${name}`));

@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { configure, render, waitFor } from '@testing-library/react-native';
 
 import { createApp } from '../../apps/mobile/src/app/createApp';
@@ -12,9 +14,12 @@ import { startTestServer } from '../../apps/server/test/support/startTestServer'
 import { waitUntil } from '../../apps/server/test/support/waitUntil';
 import { clearNavigationMock } from './clearNavigationMock';
 import { triggerPolls } from './pollTimers';
-import { createInstant, TRIPS } from './timetable';
+import { TRIPS } from './timetable';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
 
 const cleanups = [];
 
@@ -60,14 +65,17 @@ function startProcess(device, serverUrl) {
  * completed Onboarding with `prefs` and `favourites`.
  */
 export async function launchApp({
-  now = createInstant('07:30'),
+  now = toInstant('07:30'),
   gtfs = {},
   feeds = {},
   prefs = {},
   favourites = [],
   deviceOptions = {},
   isFirstLaunch = false,
+  fontScale = 1,
 } = {}) {
+  // The Jest preset's default is 2, which selects the large-text layout of every row.
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
   const server = await startTestServer({ now, gtfs: { trips: TRIPS, ...gtfs } });
   cleanups.push(server.stop);
 

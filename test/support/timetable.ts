@@ -1,11 +1,3 @@
-/** A Monday. */
-export const TODAY = '2026-11-09';
-
-/** Returns the instant of HH:mm in Toronto. */
-export function createInstant(time, date = TODAY) {
-  return `${date}T${time}:00-05:00`;
-}
-
 export const TRIPS = [
   // Train 1000 continues through the hub as 9000. From 1002, riders change to 9002.
   {

@@ -1,3 +1,4 @@
+import { RefreshControl } from 'react-native';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Navigation } from 'react-native-navigation';
 
@@ -74,6 +75,10 @@ export async function listRowLabels(label = /^\d\d:\d\d /, container = undefined
 
 export async function pressControl(name, role = 'button') {
   fireEvent.press(await findControl(name, role, { disabled: false }));
+}
+
+export function pullToRefresh() {
+  fireEvent(getVisibleScreen().UNSAFE_getByType(RefreshControl), 'refresh');
 }
 
 export async function pressBack() {

@@ -2,7 +2,7 @@ import type { LiveResponse } from '@departure-tracker/domain';
 import type { z } from 'zod';
 
 import type { Device } from '../platform/Device';
-import { type ApiRequest, sendRequest } from './sendRequest';
+import { type ApiRequest, sendRequest, REQUEST_TIMEOUT_MS } from './sendRequest';
 
 /** Validates the server's responses, and learns the server's time from them. */
 export class ApiClient {
@@ -26,11 +26,13 @@ export class ApiClient {
     schema: z.ZodType<Data>,
     request: ApiRequest,
   ): Promise<Data> {
-    // Read before the request: the app can be suspended for hours before it handles the response.
-    // Latency then makes the offset slightly too large, so a countdown errs on the early side.
     const requestedAtMs = this.deviceClock.getNowMs();
     const data = await this.fetchData(schema, request);
-    this.clockOffsetMs = Date.parse(data.generatedAt) - requestedAtMs;
+    // A longer request spans a suspension of the app, at an unknown point of which it was answered.
+    if (this.deviceClock.getNowMs() - requestedAtMs <= REQUEST_TIMEOUT_MS) {
+      // Latency makes the offset slightly too large, so a countdown errs on the early side.
+      this.clockOffsetMs = Date.parse(data.generatedAt) - requestedAtMs;
+    }
     return data;
   }
 }

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@departure-tracker/domain';
 
 import { ApiError } from './ApiError';
 
-const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface ApiRequest {
   method?: 'POST' | 'PUT' | 'DELETE';

@@ -5,6 +5,7 @@ import { ScrollContent } from '../components/base/ScrollContent';
 
 interface ErrorBoundaryProps {
   onError: (error: unknown) => void;
+  onRetry: () => void;
   children: ReactNode;
 }
 
@@ -23,6 +24,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     this.props.onError(error);
   }
 
+  private retryRender(): void {
+    this.props.onRetry();
+    this.setState({ hasError: false });
+  }
+
   override render(): ReactNode {
     if (!this.state.hasError) {
       return this.props.children;
@@ -33,7 +39,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
           icon="triangle-alert"
           title="Something went wrong"
           message="Your favourites and settings are safe."
-          actions={[{ label: 'Try again', onPress: () => this.setState({ hasError: false }) }]}
+          actions={[{ label: 'Try again', onPress: () => this.retryRender() }]}
         />
       </ScrollContent>
     );

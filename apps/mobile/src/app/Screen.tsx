@@ -1,3 +1,4 @@
+import { isLiveQuery } from '../queries/createQueryClient';
 import { ThemeProvider } from '@shopify/restyle';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createElement, type ReactNode, useSyncExternalStore } from 'react';
@@ -31,6 +32,12 @@ export function Screen<Name extends ScreenName>({
 }: ScreenProps<Name>): ReactNode {
   const { appearance, components, monitoring } = app.device;
   const colourScheme = useSyncExternalStore(appearance.subscribe, appearance.getColourScheme);
+
+  // A cached response that cannot be rendered would fail again before it could be refetched.
+  function removeLiveQueries(): void {
+    app.queryClient.removeQueries({ predicate: isLiveQuery });
+  }
+
   return (
     <AppContext value={app}>
       <StoreProvider store={app.store}>
@@ -41,7 +48,7 @@ export function Screen<Name extends ScreenName>({
                 <components.ScreenRoot>
                   <Box flex={1} backgroundColor="background" testID={`screen-${name}`}>
                     <StorageFailureBanner />
-                    <ErrorBoundary onError={monitoring.captureError}>
+                    <ErrorBoundary onError={monitoring.captureError} onRetry={removeLiveQueries}>
                       {createElement(SCREEN_COMPONENTS[name], props)}
                     </ErrorBoundary>
                   </Box>

@@ -1,5 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { Persister } from '@tanstack/react-query-persist-client';
+import { createQueryPersister } from '../queries/persistQueryCache';
 import { ApiClient } from '../api/ApiClient';
 import type { Device } from '../platform/Device';
 import { createQueryClient } from '../queries/createQueryClient';
@@ -11,6 +13,7 @@ export interface App {
   store: AppStore;
   apiClient: ApiClient;
   queryClient: QueryClient;
+  queryPersister: Persister;
 }
 
 export function createApp({ device, serverUrl }: { device: Device; serverUrl: string }): App {
@@ -19,5 +22,6 @@ export function createApp({ device, serverUrl }: { device: Device; serverUrl: st
     store: createStore(device),
     apiClient: new ApiClient(serverUrl, device.clock),
     queryClient: createQueryClient(device.monitoring),
+    queryPersister: createQueryPersister(device.storage),
   };
 }

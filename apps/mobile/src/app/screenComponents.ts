@@ -18,11 +18,11 @@ import { TripFinderScreen } from '../screens/trip-finder/TripFinderScreen';
 import { withNetwork } from './withNetwork';
 
 export const SCREEN_COMPONENTS: { [Name in ScreenName]: ComponentType<ScreenPropsByName[Name]> } = {
-  // These two must work before the server has ever answered.
+  // These must work before the server has ever answered.
   Onboarding: OnboardingScreen,
+  Dashboard: DashboardScreen,
   Settings: SettingsScreen,
 
-  Dashboard: withNetwork(DashboardScreen),
   HubBoard: withNetwork(HubBoardScreen),
   Stations: withNetwork(StationsScreen),
   StationBoard: withNetwork(StationBoardScreen),

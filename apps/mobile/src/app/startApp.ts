@@ -10,8 +10,8 @@ import { trackPushToken } from './trackPushToken';
 
 /** Shows the first screen and starts everything that runs outside screens. */
 export function startApp(app: App, rootNavigator: RootNavigator): Unsubscribe {
-  const { device, store, queryClient } = app;
-  const { restoration, stopPersisting } = persistQueryCache(queryClient, device.storage);
+  const { device, store, queryClient, queryPersister } = app;
+  const { restoration, stopPersisting } = persistQueryCache(queryClient, queryPersister);
   const subscriptions = [
     stopPersisting,
     observeStore(store, (state) => state.installation.installId, device.monitoring.setInstallId),

@@ -1,3 +1,4 @@
+import { isLiveQuery } from '../queries/createQueryClient';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import type { PermissionName, Unsubscribe } from '../platform/Device';
@@ -5,7 +6,7 @@ import { setPermission, updateRuntime } from '../store/runtimeSlice';
 import type { App } from './createApp';
 
 /** Reports connectivity, foreground state and permissions to the store and to TanStack Query. */
-export function trackDeviceStatus({ device, store }: App): Unsubscribe {
+export function trackDeviceStatus({ device, store, queryClient }: App): Unsubscribe {
   function refreshPermission(name: PermissionName): void {
     device.permissions
       .checkPermission(name)
@@ -21,10 +22,13 @@ export function trackDeviceStatus({ device, store }: App): Unsubscribe {
   const stopObservingLifecycle = device.lifecycle.subscribe((isForeground) => {
     store.dispatch(updateRuntime({ isForeground }));
     focusManager.setFocused(isForeground);
-    // The rider can change a permission in system settings while the app is in the background.
     if (isForeground) {
+      // The rider can change a permission in system settings while the app is in the background.
       refreshPermission('location');
       refreshPermission('notifications');
+    } else {
+      // The refetch on return would otherwise reuse a request from before the app was suspended.
+      void queryClient.cancelQueries({ predicate: isLiveQuery });
     }
   });
 

@@ -1,4 +1,4 @@
-import type { Prefs } from '@departure-tracker/domain';
+import { type Prefs, prefsSchema } from '@departure-tracker/domain';
 
 import type { Unsubscribe } from '../platform/Device';
 import { observeStore } from '../store/observeStore';
@@ -8,7 +8,11 @@ import type { App } from './createApp';
 /** Keeps the push token in prefs while the notification permission is granted, and only then. */
 export function trackPushToken({ device, store }: App): Unsubscribe {
   function saveToken(registration: Pick<Prefs, 'pushToken' | 'pushPlatform'>): void {
-    if (registration.pushToken !== store.getState().prefs.pushToken) {
+    // An invalid token would make the server refuse every PUT, and the stored state unreadable.
+    const { error } = prefsSchema.shape.pushToken.safeParse(registration.pushToken);
+    if (error) {
+      device.monitoring.captureError(error);
+    } else if (registration.pushToken !== store.getState().prefs.pushToken) {
       store.dispatch(updatePrefs(registration));
     }
   }

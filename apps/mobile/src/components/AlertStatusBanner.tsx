@@ -19,14 +19,13 @@ export function AlertStatusBanner(): ReactNode {
   );
 
   if (permission.isMissing) {
-    const label = permission.isBlocked ? 'Open settings' : 'Turn on notifications';
     return (
       <Banner
         tone="warning"
         icon="bell-off"
         title="Notifications are off"
         message="You won’t hear about delays or cancellations."
-        actions={[{ label, onPress: () => void permission.enablePermission() }]}
+        actions={[permission.enableAction]}
       />
     );
   }

@@ -9,7 +9,7 @@ import { Text } from './base/Text';
 
 /** The disclaimer, and the attribution that the region's data licences require. */
 export function LegalNotice(): ReactNode {
-  const { dialogs } = useApp().device;
+  const { dialogs, monitoring } = useApp().device;
   const region = useNetworkQuery().data?.region;
   return (
     <Card>
@@ -20,7 +20,11 @@ export function LegalNotice(): ReactNode {
       </Text>
       {region?.attribution.map(({ text, url }) =>
         url ? (
-          <ListRow key={text} role="link" onPress={() => void dialogs.openUrl(url)}>
+          <ListRow
+            key={text}
+            role="link"
+            onPress={() => void dialogs.openUrl(url).catch(monitoring.captureError)}
+          >
             <Text variant="caption" color="accent" flex={1}>
               {text}
             </Text>

@@ -1,9 +1,10 @@
 import { type CalendarDate, getLocalDate } from '@departure-tracker/domain';
 
 import { useNetwork } from '../network/NetworkContext';
-import { useNowMs } from './useNowMs';
+import { useClockValue } from './useClockValue';
 
 /** Returns the current date in the agency's time zone. */
 export function useToday(): CalendarDate {
-  return getLocalDate(useNowMs(), useNetwork().region.timeZone);
+  const { timeZone } = useNetwork().region;
+  return useClockValue((nowMs) => getLocalDate(nowMs, timeZone));
 }

@@ -90,6 +90,10 @@ export function formatArrivalTime(journey: Journey, network: Network): string {
   return formatClockTime(journey.onwardArriveAt ?? journey.arriveAt, network.region.timeZone);
 }
 
+export function isLastConnectionMissed({ connectionStatus, onwardArriveAt }: Journey): boolean {
+  return connectionStatus === 'missed' && onwardArriveAt === null;
+}
+
 /** Says what makes the journey's times uncertain; empty when nothing does. */
 export function formatJourneyCaveats(journey: Journey): string {
   return joinDetails(
@@ -140,8 +144,10 @@ export function getJourneyDisplay(
   const stopTime = event === 'arrival' ? getAlightingStop(journey) : getBoardingStop(journey);
   const leg = event === 'arrival' ? getLastLeg(journey) : journey.legs[0];
   const route = formatJourneyRoute(journey, context.network);
+  const stopDisplay = getStopDisplay(leg, stopTime, event, context);
   return {
-    ...getStopDisplay(leg, stopTime, event, context),
+    ...stopDisplay,
+    time: event === 'arrival' ? formatArrivalTime(journey, context.network) : stopDisplay.time,
     title: route,
     spokenTitle: `from ${route}`,
     status: getJourneyStatus(journey, context.freshness),

@@ -2,8 +2,8 @@ import { getBoardingStop, type Journey, type Mode } from '@departure-tracker/dom
 
 import type { DisplayContext } from './DisplayContext';
 import { joinDetails, joinSpokenText } from './joinText';
-import { formatArrivalTime, formatJourneyCaveats } from './RunDisplay';
-import { getSearchResultStatus, type StatusLabel } from './StatusLabel';
+import { formatArrivalTime, formatJourneyCaveats, isLastConnectionMissed } from './RunDisplay';
+import { getSearchResultStatus, type StatusLabel, isServiceRemoved } from './StatusLabel';
 import { formatOtherDay, getMinutesBetween, getTimeDisplay } from './TimeDisplay';
 
 interface SearchResultDisplay {
@@ -14,6 +14,8 @@ interface SearchResultDisplay {
   connection: string;
   /** Undefined for a future date, which has the schedule only. */
   status: StatusLabel | undefined;
+  isRemoved: boolean;
+  hasDeparted: boolean;
   detail: string;
   spokenText: string;
 }
@@ -41,11 +43,15 @@ export function getSearchResultDisplay(
   const connection = formatConnection(journey, mode);
   const status =
     firstLeg.serviceDate > today ? undefined : getSearchResultStatus(journey, freshness);
+  const isRemoved = status !== undefined && isServiceRemoved(status);
+  const hasDeparted = getBoardingStop(journey).hasDeparted && !isRemoved;
   const details = [
     formatOtherDay(journey.departAt, context),
+    hasDeparted && 'Departed',
     departure.time !== departure.scheduledTime && `Scheduled for ${departure.scheduledTime}`,
     formatJourneyCaveats(journey),
     journey.onwardArriveAt && `Arrives on the next ${mode}`,
+    isLastConnectionMissed(journey) && `No later ${mode}`,
     getBoardingStop(journey).stopName,
   ];
   return {
@@ -55,6 +61,8 @@ export function getSearchResultDisplay(
     mode,
     connection,
     status,
+    isRemoved,
+    hasDeparted,
     detail: joinDetails(...details),
     spokenText: joinSpokenText(
       `${departure.time} ${mode}`,

@@ -7,6 +7,8 @@ import {
   type NextRun,
   parseServiceTime,
   SECOND_MS,
+  addDays,
+  getDayOfWeek,
 } from '@departure-tracker/domain';
 
 import type { DisplayContext } from './DisplayContext';
@@ -26,6 +28,23 @@ export function formatShift(shiftMin: number): string | undefined {
 /** Converts a service time such as "24:20" to the clock time "00:20". */
 export function formatSavedTime(schedDepTime: string): string {
   return formatServiceTime(parseServiceTime(schedDepTime) % (DAY_MS / SECOND_MS));
+}
+
+/** A response that was cached on an earlier day has that day's `isRunningToday`. */
+export function isRunningToday(nextRun: NextRun, { today }: DisplayContext): boolean {
+  const serviceDate = nextRun.journey?.legs[0].serviceDate;
+  return nextRun.isRunningToday || (serviceDate !== undefined && serviceDate <= today);
+}
+
+/** Whether the timetable covers a day after today on which the rider travels. */
+export function isNextDayPublished(
+  { daysOfWeek }: Favourite,
+  { network, today }: DisplayContext,
+): boolean {
+  const comingWeek = Array.from({ length: 7 }, (_, index) => addDays(today, index + 1));
+  return comingWeek.some(
+    (date) => date <= network.lastServiceDate && daysOfWeek.includes(getDayOfWeek(date)),
+  );
 }
 
 /** Describes a favourite from its saved fields alone. */
@@ -61,14 +80,16 @@ export function getFavouriteDisplay(
   if (!nextRun.journey) {
     return {
       ...getSavedTripDisplay(favourite, context),
-      status: createStatusLabel('notRunning', 'Not in the timetable', 'warning'),
+      status: isNextDayPublished(favourite, context)
+        ? createStatusLabel('notRunning', 'Not in the timetable', 'warning')
+        : createStatusLabel('notRunning', 'Timetable not published yet', 'neutral'),
     };
   }
   const display = getJourneyDisplay(nextRun.journey, 'departure', context);
   const date = getLocalDate(nextRun.journey.departAt, context.network.region.timeZone);
   const day = formatDate(date, context.today);
   const shift = formatShift(nextRun.shiftMin);
-  if (!nextRun.isRunningToday) {
+  if (!isRunningToday(nextRun, context)) {
     const status = createStatusLabel('notRunning', 'Not running today', 'neutral');
     return { ...display, status, detail: joinDetails(`Next: ${day}`, shift), platform: undefined };
   }

@@ -1,8 +1,8 @@
 import { getRetryDelayMs } from '@departure-tracker/domain';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { hasHttpStatus } from '../api/ApiError';
+import { hasHttpStatus, isPermanentError } from '../api/ApiError';
 import type { Monitoring } from '../platform/Device';
 import { MAX_CACHE_AGE_MS } from './persistQueryCache';
 
@@ -10,20 +10,27 @@ declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
       pollIntervalMs?: number;
+      /** The response has live data about stations or trips of the timetable. */
+      isLive?: boolean;
       /** Keeps the data on the device for offline use and cold starts. */
       isPersisted?: boolean;
     };
   }
 }
 
-/** Repeating the request soon does not change these answers. */
-const PERMANENT_STATUSES = [400, 404];
+export function isLiveQuery({ meta }: Pick<Query, 'meta'>): boolean {
+  return meta?.isLive === true;
+}
 
 export function createQueryClient(monitoring: Monitoring): QueryClient {
   const queryCache = new QueryCache({
-    onError: (error) => {
+    onError: (error, query) => {
       if (error instanceof z.ZodError) {
         monitoring.captureError(error);
+      }
+      // A new timetable may have removed a station that the cached network still has.
+      if (isLiveQuery(query) && hasHttpStatus(error, [404])) {
+        void queryClient.invalidateQueries({ queryKey: ['network'] });
       }
     },
   });
@@ -36,7 +43,7 @@ export function createQueryClient(monitoring: Monitoring): QueryClient {
     }
   });
 
-  return new QueryClient({
+  const queryClient = new QueryClient({
     queryCache,
     defaultOptions: {
       queries: {
@@ -45,11 +52,11 @@ export function createQueryClient(monitoring: Monitoring): QueryClient {
         retry: false,
         refetchInterval: (query) => {
           const failureCount = query.state.errorUpdateCount - (earlierErrorCounts.get(query) ?? 0);
-          const isRetrying =
-            failureCount > 0 && !hasHttpStatus(query.state.error, PERMANENT_STATUSES);
+          const isRetrying = failureCount > 0 && !isPermanentError(query.state.error);
           return isRetrying ? getRetryDelayMs(failureCount) : query.meta?.pollIntervalMs;
         },
       },
     },
   });
+  return queryClient;
 }

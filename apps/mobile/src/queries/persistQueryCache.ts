@@ -1,7 +1,7 @@
 import { DAY_MS } from '@departure-tracker/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query, QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, type Persister } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage, Unsubscribe } from '../platform/Device';
 
@@ -11,20 +11,24 @@ export const MAX_CACHE_AGE_MS = 5 * DAY_MS;
 const CACHE_KEY = 'queryCache';
 
 /** Restored responses are not validated again. Change this when a response schema changes. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 function shouldDehydrateQuery({ meta, state }: Query): boolean {
   return meta?.isPersisted === true && Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS;
 }
 
+export function createQueryPersister(storage: KeyValueStorage): Persister {
+  return createAsyncStoragePersister({ storage, key: CACHE_KEY });
+}
+
 /** Restores the stored cache, and stores each later change. */
 export function persistQueryCache(
   queryClient: QueryClient,
-  storage: KeyValueStorage,
+  persister: Persister,
 ): { restoration: Promise<void>; stopPersisting: Unsubscribe } {
   const [stopPersisting, hydration] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: CACHE_KEY }),
+    persister,
     buster: CACHE_VERSION,
     maxAge: MAX_CACHE_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery },
@@ -35,9 +39,4 @@ export function persistQueryCache(
     queryClient.invalidateQueries({ refetchType: 'none' }),
   );
   return { restoration, stopPersisting };
-}
-
-export function deleteQueryCache(queryClient: QueryClient, storage: KeyValueStorage): void {
-  queryClient.clear();
-  storage.removeItem(CACHE_KEY);
 }

@@ -1,3 +1,7 @@
+import { mergeLiveResponses } from './mergeLiveResponses';
+import { useIsOlderThan } from '../hooks/useIsOlderThan';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useEffect } from 'react';
 import {
   type JourneysResponse,
   journeysResponseSchema,
@@ -17,9 +21,13 @@ import { LIVE_REFETCH_OPTIONS } from './useLiveQuery';
 
 type Cursor = string | undefined;
 
+/** A cursor is a fixed time, so older pages are discarded and "Leave now" starts from now again. */
+const MAX_PAGE_AGE_MS = 10 * MINUTE_MS;
+
 function mergePages({ pages }: InfiniteData<JourneysResponse>): JourneysResponse {
   return pages.reduce((merged, page) => ({
     ...merged,
+    ...mergeLiveResponses(merged, page),
     journeys: [...merged.journeys, ...page.journeys],
     laterCursor: page.laterCursor,
   }));
@@ -28,7 +36,9 @@ function mergePages({ pages }: InfiniteData<JourneysResponse>): JourneysResponse
 export function useJourneysQuery(
   search: TripSearch | undefined,
 ): UseInfiniteQueryResult<JourneysResponse> {
-  const { apiClient } = useApp();
+  const { apiClient, queryClient } = useApp();
+  const isVisible = useIsScreenVisible();
+  const isOnline = useIsOnline();
 
   function fetchPage({ pageParam: cursor }: { pageParam: Cursor }): Promise<JourneysResponse> {
     return apiClient.fetchLiveData(journeysResponseSchema, {
@@ -37,7 +47,7 @@ export function useJourneysQuery(
     });
   }
 
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...LIVE_REFETCH_OPTIONS,
     queryKey: ['journeys', search],
     queryFn: search ? fetchPage : skipToken,
@@ -45,8 +55,16 @@ export function useJourneysQuery(
     getPreviousPageParam: (page) => page.earlierCursor,
     getNextPageParam: (page) => page.laterCursor,
     select: mergePages,
-    subscribed: useIsScreenVisible(),
-    // A cursor is a fixed time. Discarding unused pages makes a later visit start from now again.
-    gcTime: 10 * MINUTE_MS,
+    subscribed: isVisible,
+    gcTime: MAX_PAGE_AGE_MS,
   });
+
+  const isExpired = useIsOlderThan(query.data, MAX_PAGE_AGE_MS);
+  useEffect(() => {
+    if (isExpired && isOnline && isVisible) {
+      void queryClient.resetQueries({ queryKey: ['journeys'], type: 'active' });
+    }
+  }, [queryClient, isExpired, isOnline, isVisible]);
+
+  return query;
 }

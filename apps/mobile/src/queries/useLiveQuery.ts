@@ -1,5 +1,5 @@
 import { type LiveResponse, SECOND_MS } from '@departure-tracker/domain';
-import { keepPreviousData, skipToken, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, type UseQueryResult, type UseQueryOptions } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import type { ApiRequest } from '../api/sendRequest';
@@ -9,7 +9,7 @@ import { useScreenQuery } from './useScreenQuery';
 const DEFAULT_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Longer than a poll interval plus the request timeout, so only a missed poll exceeds it. */
-const MAX_LIVE_AGE_MS = 60 * SECOND_MS;
+export const MAX_LIVE_AGE_MS = 60 * SECOND_MS;
 
 interface LiveQueryOptions<Data> {
   schema: z.ZodType<Data>;
@@ -17,8 +17,7 @@ interface LiveQueryOptions<Data> {
   request: ApiRequest | undefined;
   pollIntervalMs?: number;
   isPersisted?: boolean;
-  /** Returns the previous request's data until a changed request has its own. */
-  keepsPreviousData?: boolean;
+  placeholderData?: UseQueryOptions<Data>['placeholderData'];
 }
 
 /** Live data is fetched again whenever the rider returns to it, however recent it is. */
@@ -27,7 +26,7 @@ export const LIVE_REFETCH_OPTIONS = {
   refetchOnMount: 'always',
   refetchOnReconnect: 'always',
   refetchOnWindowFocus: 'always',
-  meta: { pollIntervalMs: DEFAULT_POLL_INTERVAL_MS },
+  meta: { isLive: true, pollIntervalMs: DEFAULT_POLL_INTERVAL_MS },
 } as const;
 
 export function useLiveQuery<Data extends LiveResponse>({
@@ -35,14 +34,14 @@ export function useLiveQuery<Data extends LiveResponse>({
   request,
   pollIntervalMs = DEFAULT_POLL_INTERVAL_MS,
   isPersisted,
-  keepsPreviousData,
+  placeholderData,
 }: LiveQueryOptions<Data>): UseQueryResult<Data> {
   const { apiClient } = useApp();
   return useScreenQuery({
     ...LIVE_REFETCH_OPTIONS,
     queryKey: ['live', request],
     queryFn: request ? () => apiClient.fetchLiveData(schema, request) : skipToken,
-    placeholderData: keepsPreviousData && request ? keepPreviousData : undefined,
-    meta: { pollIntervalMs, isPersisted },
+    placeholderData: request && placeholderData,
+    meta: { isLive: true, pollIntervalMs, isPersisted },
   });
 }

@@ -2,11 +2,20 @@ import {
   type NextRun,
   type NextRunsResponse,
   nextRunsResponseSchema,
+  type Favourite,
 } from '@departure-tracker/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useAppSelector } from '../store/useAppSelector';
 import { useLiveQuery } from './useLiveQuery';
+
+/** Removes the run of each favourite that was edited or deleted after `response` was generated. */
+function keepUnchangedRuns(response: NextRunsResponse, favourites: Favourite[]): NextRunsResponse {
+  const nextRuns = favourites
+    .filter(({ updatedAt }) => Date.parse(updatedAt) < Date.parse(response.generatedAt))
+    .flatMap(({ id }) => findNextRun(response, id) ?? []);
+  return { ...response, nextRuns };
+}
 
 export function useNextRunsQuery(): UseQueryResult<NextRunsResponse> {
   const favourites = useAppSelector((state) => state.favourites);
@@ -17,7 +26,7 @@ export function useNextRunsQuery(): UseQueryResult<NextRunsResponse> {
         ? { method: 'POST', path: ['next-runs'], body: { favourites } }
         : undefined,
     isPersisted: true,
-    keepsPreviousData: true,
+    placeholderData: (response) => response && keepUnchangedRuns(response, favourites),
   });
 }
 

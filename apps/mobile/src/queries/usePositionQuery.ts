@@ -6,7 +6,9 @@ import { useAppSelector } from '../store/useAppSelector';
 import { useScreenQuery } from './useScreenQuery';
 
 /** The rider's position. It has no data without the location permission, and is never stored. */
-export function usePositionQuery(): UseQueryResult<Coordinates> {
+export function usePositionQuery(options?: {
+  refetchInterval: number;
+}): UseQueryResult<Coordinates> {
   const { device } = useApp();
   const isGranted = useAppSelector((state) => state.runtime.permissions.location === 'granted');
   return useScreenQuery({
@@ -14,5 +16,6 @@ export function usePositionQuery(): UseQueryResult<Coordinates> {
     queryFn: isGranted ? () => device.location.getCurrentPosition() : skipToken,
     networkMode: 'always',
     staleTime: MINUTE_MS,
+    ...options,
   });
 }

@@ -3,7 +3,7 @@ import {
   type TripResponse,
   tripResponseSchema,
 } from '@departure-tracker/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult, keepPreviousData } from '@tanstack/react-query';
 
 import type { ApiRequest } from '../api/sendRequest';
 import { useLiveQuery } from './useLiveQuery';
@@ -19,6 +19,6 @@ export function useTripQuery(
     schema: tripResponseSchema,
     request: journeyReference && createTripRequest(journeyReference),
     isPersisted: true,
-    keepsPreviousData: true,
+    placeholderData: keepPreviousData,
   });
 }

@@ -4,7 +4,7 @@ import {
   type Weather,
   weatherSchema,
 } from '@departure-tracker/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult, keepPreviousData } from '@tanstack/react-query';
 
 import { useApp } from '../app/AppContext';
 import { useScreenQuery } from './useScreenQuery';
@@ -18,6 +18,8 @@ export function useWeatherQuery({ lat, lon }: Coordinates): UseQueryResult<Weath
   return useScreenQuery({
     queryKey: ['weather', query],
     queryFn: () => apiClient.fetchData(weatherSchema, { path: ['weather'], query }),
+    // The position arrives after the first frame, and the card must not disappear in between.
+    placeholderData: keepPreviousData,
     staleTime: POLL_INTERVAL_MS,
     meta: { pollIntervalMs: POLL_INTERVAL_MS, isPersisted: true },
   });

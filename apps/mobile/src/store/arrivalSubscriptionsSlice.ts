@@ -2,6 +2,7 @@ import {
   ARRIVAL_SUBSCRIPTION_TTL_MIN,
   type ArrivalSubscription,
   MINUTE_MS,
+  MAX_ARRIVAL_SUBSCRIPTION_COUNT,
 } from '@departure-tracker/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
@@ -26,11 +27,14 @@ export const arrivalSubscriptionsSlice = createSlice({
       subscriptions,
       { payload }: PayloadAction<{ subscription: ArrivalSubscription; nowMs: number }>,
     ) => {
-      const otherSubscriptions = subscriptions.filter(({ id }) => id !== payload.subscription.id);
-      return [
-        ...listUnexpiredSubscriptions(otherSubscriptions, payload.nowMs),
-        payload.subscription,
-      ];
+      const { subscription, nowMs } = payload;
+      const otherSubscriptions = listUnexpiredSubscriptions(subscriptions, nowMs).filter(
+        ({ id }) => id !== subscription.id,
+      );
+      // The server refuses a whole PUT that exceeds the limit, which would stop every alert.
+      return otherSubscriptions.length < MAX_ARRIVAL_SUBSCRIPTION_COUNT
+        ? [...otherSubscriptions, subscription]
+        : subscriptions;
     },
     deleteSubscription: (subscriptions, { payload: subscriptionId }: PayloadAction<string>) =>
       subscriptions.filter(({ id }) => id !== subscriptionId),

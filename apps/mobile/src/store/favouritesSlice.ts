@@ -39,8 +39,8 @@ export const favouritesSlice = createSlice({
         first.schedDepTime.localeCompare(second.schedDepTime),
       );
     },
-    deleteFavourite: (favourites, { payload: favouriteId }: PayloadAction<string>) =>
-      favourites.filter(({ id }) => id !== favouriteId),
+    deleteFavourite: (favourites, { payload: favourite }: PayloadAction<Favourite>) =>
+      favourites.filter(({ id }) => id !== favourite.id),
   },
   extraReducers: (builder) => {
     builder.addCase(deleteUserData, () => initialState);

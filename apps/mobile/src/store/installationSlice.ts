@@ -50,8 +50,14 @@ export const installationSlice = createSlice({
       installation.isOnboarded = true;
       installation.revision += 1;
     },
-    confirmRevision: (installation, { payload: revision }: PayloadAction<number>) => {
-      installation.confirmedRevision = revision;
+    confirmRevision: (
+      installation,
+      { payload }: PayloadAction<{ installId: string; revision: number }>,
+    ) => {
+      // "Delete my data" can replace the id while its PUT is in flight.
+      if (payload.installId === installation.installId) {
+        installation.confirmedRevision = payload.revision;
+      }
     },
     replaceInstallId: (installation, { payload: newInstallId }: PayloadAction<string>) => {
       assignInstallId(installation, newInstallId);

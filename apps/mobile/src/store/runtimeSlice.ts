@@ -1,3 +1,6 @@
+import { deleteFavourite } from './favouritesSlice';
+import { deleteUserData } from './deleteUserData';
+import type { Favourite } from '@departure-tracker/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PermissionName, PermissionStatus } from '../platform/Device';
@@ -11,6 +14,8 @@ interface RuntimeState {
   hasSyncFailed: boolean;
   /** The favourite that was just created, for which Favourites offers a return trip. */
   createdFavouriteId: string | null;
+  /** The favourite that was just deleted, which Favourites offers to restore. */
+  deletedFavourite: Favourite | null;
 }
 
 const initialState: RuntimeState = {
@@ -20,6 +25,7 @@ const initialState: RuntimeState = {
   hasStorageFailed: false,
   hasSyncFailed: false,
   createdFavouriteId: null,
+  deletedFavourite: null,
 };
 
 /** State that lasts until the process exits. */
@@ -35,8 +41,21 @@ export const runtimeSlice = createSlice({
       runtime,
       { payload }: PayloadAction<{ name: PermissionName; status: PermissionStatus }>,
     ) => {
-      runtime.permissions[payload.name] = payload.status;
+      const { name, status } = payload;
+      // Android reports `blocked` only as the result of a request. Each later check says `denied`.
+      if (runtime.permissions[name] !== 'blocked' || status !== 'denied') {
+        runtime.permissions[name] = status;
+      }
     },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(deleteFavourite, (runtime, { payload: favourite }) => {
+        runtime.deletedFavourite = favourite;
+      })
+      .addCase(deleteUserData, (runtime) => {
+        runtime.deletedFavourite = null;
+      });
   },
 });
 

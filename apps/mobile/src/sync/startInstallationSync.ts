@@ -15,9 +15,18 @@ export function startInstallationSync(app: App): Unsubscribe {
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function scheduleRetry(): void {
+    if (!isStopped) {
+      retryTimer = setTimeout(requestSync, getRetryDelayMs(failureCount));
+    }
+  }
+
   async function runSync(): Promise<void> {
     isSyncQueued = false;
     clearTimeout(retryTimer);
+    if (isStopped) {
+      return;
+    }
     try {
       await syncInstallation(app);
       failureCount = 0;
@@ -27,9 +36,7 @@ export function startInstallationSync(app: App): Unsubscribe {
         app.device.monitoring.captureError(error);
       }
       failureCount += 1;
-      if (!isStopped) {
-        retryTimer = setTimeout(requestSync, getRetryDelayMs(failureCount));
-      }
+      scheduleRetry();
     }
     app.store.dispatch(updateRuntime({ hasSyncFailed: failureCount > 0 }));
   }

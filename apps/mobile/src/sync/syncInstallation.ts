@@ -56,7 +56,7 @@ async function putInstallation({ apiClient, device, store }: App): Promise<void>
       body,
       installSecret: await findOrCreateSecret(device, installId),
     });
-    store.dispatch(confirmRevision(revision));
+    store.dispatch(confirmRevision({ installId, revision }));
   } catch (error) {
     // The phone owns the data, so the retry registers it under a new id and loses nothing.
     if (hasHttpStatus(error, UNUSABLE_ID_STATUSES)) {
@@ -68,10 +68,14 @@ async function putInstallation({ apiClient, device, store }: App): Promise<void>
 
 /** Makes the server's copy match the phone. Rejects when a retry is needed. */
 export async function syncInstallation(app: App): Promise<void> {
-  for (const installId of app.store.getState().installation.pendingDeletionIds) {
-    await deleteInstallation(app, installId);
-  }
-  if (app.store.getState().installation.isOnboarded) {
-    await putInstallation(app);
+  const { pendingDeletionIds, isOnboarded } = app.store.getState().installation;
+  // Each request is for another id, so a failure of one must not hold back the others.
+  const results = await Promise.allSettled([
+    ...pendingDeletionIds.map((installId) => deleteInstallation(app, installId)),
+    ...(isOnboarded ? [putInstallation(app)] : []),
+  ]);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) {
+    throw failure.reason;
   }
 }

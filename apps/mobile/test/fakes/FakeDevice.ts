@@ -70,7 +70,7 @@ export class FakeDevice {
       this.permissionStatuses[name] = this.promptResult;
       return this.promptResult;
     }),
-    openSystemSettings: jest.fn(),
+    openSystemSettings: jest.fn(async () => undefined),
   };
 
   location = { getCurrentPosition: jest.fn(async () => this.position) };
@@ -92,8 +92,8 @@ export class FakeDevice {
 
   dialogs = {
     requestConfirmation: jest.fn(async () => true),
-    shareText: jest.fn(),
-    openUrl: jest.fn(),
+    shareText: jest.fn(async () => undefined),
+    openUrl: jest.fn(async () => undefined),
   };
 
   setOnline(isOnline) {

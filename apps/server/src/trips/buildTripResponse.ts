@@ -1,3 +1,4 @@
+import { listSectionChoices } from './listSectionChoices';
 import {
   type JourneyReference,
   LEAD_MIN,
@@ -31,10 +32,13 @@ export function buildTripResponse(reference: JourneyReference, state: TransitSta
   const liveJourney = resolveLiveJourney(journey, state);
   const [firstLeg, onwardLeg] = journey.legs;
   const { schedDepTime, daysOfWeek } = getFavouritePreset(state.schedule, journey);
+  const { originIds, destIds } = listSectionChoices(journey);
   return buildLiveResponse(state, {
     tripRun: buildTripRun(firstLeg.run, state),
     onwardTripRun: onwardLeg ? buildTripRun(onwardLeg.run, state) : null,
     journey: buildJourney(liveJourney, state),
+    originIds,
+    destIds,
     alerts: listJourneyAlerts(journey, state, getAlertRange(liveJourney, state.nowMs)),
     vehiclePosition: findVehiclePosition(liveJourney.currentLeg.liveRun) ?? null,
     schedDepTime,

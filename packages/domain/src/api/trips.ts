@@ -19,6 +19,8 @@ export const tripResponseSchema = liveResponseSchema.extend({
   tripRun: tripRunSchema,
   onwardTripRun: tripRunSchema.nullable(),
   journey: journeySchema.describe('The section from originId to destId.'),
+  originIds: z.array(idSchema).describe('The valid values of originId, in stop order.'),
+  destIds: z.array(idSchema).describe('The valid values of destId, in stop order.'),
   alerts: z.array(alertSchema),
   vehiclePosition: vehiclePositionSchema.nullable(),
   schedDepTime: serviceTimeSchema.describe('For a favourite of this journey.'),

@@ -11,13 +11,14 @@ export interface ButtonAction {
   onPress: () => void;
 }
 
-type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'plain';
+type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'destructive' | 'plain';
 
 const VARIANT_COLOURS: Record<ButtonVariant, { foreground: ColourName; background?: ColourName }> =
   {
     primary: { foreground: 'onAccent', background: 'accent' },
     secondary: { foreground: 'accent', background: 'surface' },
     tonal: { foreground: 'accent', background: 'accentSurface' },
+    destructive: { foreground: 'danger', background: 'surface' },
     plain: { foreground: 'accent' },
   };
 

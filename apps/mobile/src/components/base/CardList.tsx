@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import { Box } from './Box';
 import { Divider } from './Divider';
-import { type RefreshHandler, useScrollProps } from './useScrollProps';
+import { useScrollProps } from './useScrollProps';
 
 /** Fills a tall phone, so that the first frame has no blank area. */
 const INITIAL_ROW_COUNT = 14;
@@ -15,7 +15,7 @@ interface CardListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   emptyState?: ReactElement | null;
-  onRefresh?: RefreshHandler;
+  isRefreshable?: boolean;
 }
 
 /** A virtualised list whose rows look like one card. */
@@ -26,9 +26,9 @@ export function CardList<Item>({
   header,
   footer,
   emptyState,
-  onRefresh,
+  isRefreshable = false,
 }: CardListProps<Item>): ReactNode {
-  const scrollProps = useScrollProps(onRefresh);
+  const scrollProps = useScrollProps(isRefreshable);
   return (
     <FlatList
       {...scrollProps}

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Box } from './Box';
-import { type RefreshHandler, useScrollProps } from './useScrollProps';
+import { useScrollProps } from './useScrollProps';
 
 interface ScrollContentProps {
-  onRefresh?: RefreshHandler;
+  isRefreshable?: boolean;
   children: ReactNode;
 }
 
-export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactNode {
-  const scrollProps = useScrollProps(onRefresh);
+export function ScrollContent({ isRefreshable = false, children }: ScrollContentProps): ReactNode {
+  const scrollProps = useScrollProps(isRefreshable);
   return (
     <ScrollView {...scrollProps}>
       <Box gap="m">{children}</Box>

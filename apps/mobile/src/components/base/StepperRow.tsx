@@ -25,6 +25,7 @@ export function StepperRow({
   onChange,
 }: StepperRowProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const spokenValue = `${valueMin} minutes`;
   return (
     <Box {...LIST_ROW_LAYOUT} flexWrap={isLargeText ? 'wrap' : 'nowrap'}>
       <RowLabel label={label} description={description} />
@@ -32,22 +33,18 @@ export function StepperRow({
         <IconButton
           icon="minus"
           label={`Decrease ${label.toLowerCase()}`}
+          aria-valuetext={spokenValue}
           disabled={valueMin <= range.min}
           backgroundColor="surfaceMuted"
           onPress={() => onChange(Math.max(range.min, valueMin - stepMin))}
         />
-        <Text
-          variant="label"
-          aria-live="polite"
-          aria-label={`${valueMin} minutes`}
-          textAlign="center"
-          minWidth={56}
-        >
+        <Text variant="label" aria-label={spokenValue} textAlign="center" minWidth={56}>
           {valueMin} min
         </Text>
         <IconButton
           icon="plus"
           label={`Increase ${label.toLowerCase()}`}
+          aria-valuetext={spokenValue}
           disabled={valueMin >= range.max}
           backgroundColor="surfaceMuted"
           onPress={() => onChange(Math.min(range.max, valueMin + stepMin))}

@@ -1,27 +1,28 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../theme/useTheme';
 
-export type RefreshHandler = () => Promise<unknown>;
-
 /** The padding, keyboard behaviour and pull to refresh that every scrolling screen shares. */
-export function useScrollProps(onRefresh: RefreshHandler | undefined): ScrollViewProps {
+export function useScrollProps(isRefreshable: boolean): ScrollViewProps {
   const { colors, spacing } = useTheme();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function handleRefresh(): void {
     setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
+    // Only the visible screen's queries are active.
+    void queryClient.refetchQueries({ type: 'active' }).finally(() => setIsRefreshing(false));
   }
 
   return {
     contentContainerStyle: { padding: spacing.m, paddingBottom: spacing.xl },
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
-    refreshControl: onRefresh && (
+    refreshControl: isRefreshable ? (
       <RefreshControl
         // Offline, a refetch is paused until the connection returns.
         refreshing={isRefreshing && isOnline}
@@ -30,6 +31,6 @@ export function useScrollProps(onRefresh: RefreshHandler | undefined): ScrollVie
         colors={[colors.accent]}
         progressBackgroundColor={colors.surface}
       />
-    ),
+    ) : undefined,
   };
 }

@@ -15,8 +15,8 @@ export function ConnectionBanner({ query }: { query: LiveQuery }): ReactNode {
       <Banner isFullWidth tone="warning" icon="wifi-off" title={`No connection${lastUpdate}`} />
     );
   }
-  if (query.data && (query.isError || query.data.staleSince)) {
-    const title = `Live times unavailable${query.isError ? lastUpdate : ''}`;
+  if (query.error || query.data?.staleSince) {
+    const title = `Live times unavailable${query.error ? lastUpdate : ''}`;
     return <Banner isFullWidth tone="warning" icon="triangle-alert" title={title} />;
   }
   return null;

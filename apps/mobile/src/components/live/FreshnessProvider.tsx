@@ -1,3 +1,5 @@
+import { MAX_LIVE_AGE_MS } from '../../queries/useLiveQuery';
+import { useIsOlderThan } from '../../hooks/useIsOlderThan';
 import { ThemeProvider } from '@shopify/restyle';
 import { createContext, type ReactNode, useMemo } from 'react';
 
@@ -17,8 +19,11 @@ export function useDisplayContext(): DisplayContext {
   return useRequiredContext(Context, 'DisplayContext');
 }
 
-function getFreshness({ data, isError, isStale }: LiveQuery, isOnline: boolean): Freshness {
-  if (data && (!isOnline || isError || isStale)) {
+function useFreshness({ data, error, isStale }: LiveQuery): Freshness {
+  const isOnline = useIsOnline();
+  // `isStale` counts from the latest response, but a paged result also holds earlier ones.
+  const isExpired = useIsOlderThan(data, MAX_LIVE_AGE_MS);
+  if (data && (!isOnline || error || isStale || isExpired)) {
     return 'cached';
   }
   return data?.staleSince === null ? 'live' : 'stale';
@@ -32,7 +37,7 @@ export function FreshnessProvider({
   query: LiveQuery;
   children: ReactNode;
 }): ReactNode {
-  const freshness = getFreshness(query, useIsOnline());
+  const freshness = useFreshness(query);
   const network = useNetwork();
   const today = useToday();
   const baseTheme = useTheme();

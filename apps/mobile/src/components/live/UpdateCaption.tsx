@@ -10,7 +10,7 @@ import { useUpdateTime } from './useUpdateTime';
 export function UpdateCaption({ query }: { query: LiveQuery }): ReactNode {
   const { isSampleData } = useNetwork().region;
   const updateTime = useUpdateTime(query.data);
-  const isRefreshing = useIsOnline() && query.isStale && !query.isError;
+  const isRefreshing = useIsOnline() && query.isStale && !query.error;
   if (!updateTime) {
     return null;
   }

@@ -1,5 +1,5 @@
 import type { Alert } from '@departure-tracker/domain';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useState, memo } from 'react';
 
 import type { IconName } from '../../platform/IconName';
 import { MIN_TOUCH_SIZE } from '../../theme/sizes';
@@ -67,7 +67,10 @@ interface AlertListProps {
   maxRowCount: number;
 }
 
-export function AlertList({ alerts, maxRowCount }: AlertListProps): ReactNode {
+export const AlertList = memo(function AlertList({
+  alerts,
+  maxRowCount,
+}: AlertListProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const [firstAlert] = alerts;
   if (!firstAlert) {
@@ -92,4 +95,4 @@ export function AlertList({ alerts, maxRowCount }: AlertListProps): ReactNode {
         alerts.map((alert) => <AlertRow key={alert.id} alert={alert} />)}
     </Card>
   );
-}
+});

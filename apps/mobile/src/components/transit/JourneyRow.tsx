@@ -4,7 +4,6 @@ import { memo, type ReactNode } from 'react';
 import { useOpenJourney } from '../../navigation/useOpenJourney';
 import { formatDuration } from '../../presentation/formatDuration';
 import { getSearchResultDisplay } from '../../presentation/SearchResultDisplay';
-import { isServiceRemoved } from '../../presentation/StatusLabel';
 import { Box } from '../base/Box';
 import { Icon } from '../base/Icon';
 import { ListRow } from '../base/ListRow';
@@ -18,15 +17,15 @@ import { StatusChip } from './StatusChip';
 export const JourneyRow = memo(function JourneyRow({ journey }: { journey: Journey }): ReactNode {
   const openJourney = useOpenJourney();
   const context = useDisplayContext();
-  const { status, detail, ...display } = getSearchResultDisplay(journey, context);
-  const isRemoved = status !== undefined && isServiceRemoved(status);
+  const { status, detail, isRemoved, ...display } = getSearchResultDisplay(journey, context);
+  const timeColour = display.hasDeparted ? 'textMuted' : 'text';
   return (
     <ListRow aria-label={display.spokenText} onPress={() => openJourney(journey)}>
       <Box flex={1} gap="xs" paddingVertical="xs">
         <Row justifyContent="space-between" flexWrap="wrap" columnGap="s">
           <Text
             variant="time"
-            color={isRemoved ? 'danger' : 'text'}
+            color={isRemoved ? 'danger' : timeColour}
             textDecorationLine={isRemoved ? 'line-through' : 'none'}
             flexShrink={1}
           >

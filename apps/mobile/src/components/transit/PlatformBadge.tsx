@@ -2,7 +2,7 @@ import { type Instant, MINUTE_MS } from '@departure-tracker/domain';
 import type { BoxProps } from '@shopify/restyle';
 import type { ReactNode } from 'react';
 
-import { useNowMs } from '../../hooks/useNowMs';
+import { useClockValue } from '../../hooks/useClockValue';
 import type { PlatformDisplay } from '../../presentation/RunDisplay';
 import type { Theme } from '../../theme/themes';
 import { Box } from '../base/Box';
@@ -47,7 +47,9 @@ function ChangedPlatform({
   previousPlatform,
   changedAt,
 }: ChangedPlatformProps): ReactNode {
-  const isHighlighted = useNowMs() - Date.parse(changedAt) < HIGHLIGHT_DURATION_MS;
+  const isHighlighted = useClockValue(
+    (nowMs) => nowMs - Date.parse(changedAt) < HIGHLIGHT_DURATION_MS,
+  );
   return (
     <Box alignItems="center">
       <AssignedPlatform platform={platform} isHighlighted={isHighlighted} />

@@ -1,3 +1,4 @@
+import { useToday } from '../../hooks/useToday';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Box } from '../../components/base/Box';
@@ -16,7 +17,10 @@ import { useAlternativesQuery } from '../../queries/useAlternativesQuery';
 
 export function AlternativesScreen({ search }: ScreenPropsByName['Alternatives']): ReactNode {
   const network = useNetwork();
-  const query = useAlternativesQuery(search);
+  const today = useToday();
+  const { originId, destId, date = today } = search;
+  // After midnight the search can be for yesterday, which the server refuses. It then starts now.
+  const query = useAlternativesQuery(date < today ? { originId, destId } : search);
 
   function renderEmptyState(): ReactElement {
     if (!query.data) {
@@ -40,12 +44,12 @@ export function AlternativesScreen({ search }: ScreenPropsByName['Alternatives']
         items={query.data?.journeys ?? []}
         getKey={(journey) => journey.id}
         renderRow={(journey) => <JourneyRow journey={journey} />}
-        onRefresh={query.refetch}
+        isRefreshable
         emptyState={renderEmptyState()}
         header={
           <Box padding="xs" gap="xxs">
             <Text variant="title" role="heading">
-              {formatRoute(search.originId, search.destId, network)}
+              {formatRoute(originId, destId, network)}
             </Text>
             <Text variant="detail">Trains and buses, earliest arrival first</Text>
           </Box>

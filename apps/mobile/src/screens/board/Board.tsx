@@ -37,13 +37,14 @@ export function Board({
   const query = useBoardQuery(stationId, kind, boardQuery);
   const hasPlatforms = useNetwork().findStation(stationId)?.modes.includes('train');
   const board = query.data;
+  const boardRows = board?.boardRows ?? [];
   return (
     <LiveScreen query={query}>
       <CardList
-        items={board?.boardRows ?? []}
+        items={boardRows}
         getKey={getBoardRowKey}
         renderRow={(boardRow) => <BoardRowItem boardRow={boardRow} kind={kind} />}
-        onRefresh={query.refetch}
+        isRefreshable
         header={
           <>
             <SegmentedControl
@@ -56,7 +57,7 @@ export function Board({
             <AlertList alerts={board?.alerts ?? []} maxRowCount={1} />
             <Row justifyContent="space-between" alignItems="flex-end">
               <UpdateCaption query={query} />
-              {board && hasPlatforms && (
+              {hasPlatforms && boardRows.length > 0 && (
                 <Text variant="caption" paddingRight="m" aria-hidden>
                   Platform
                 </Text>

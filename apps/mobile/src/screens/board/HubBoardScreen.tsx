@@ -1,3 +1,4 @@
+import { useHomeStation } from '../../network/useHomeStation';
 import type { BoardKind, BoardQuery } from '@departure-tracker/domain';
 import { type ReactNode, useState } from 'react';
 
@@ -5,7 +6,6 @@ import { FilterChips } from '../../components/base/FilterChips';
 import { useScreenTitle } from '../../navigation/useScreenTitle';
 import { useNetwork } from '../../network/NetworkContext';
 import { HUB_WINDOW_MIN } from '../../queries/useBoardQuery';
-import { useAppSelector } from '../../store/useAppSelector';
 import { Board } from './Board';
 
 interface Filter {
@@ -15,8 +15,7 @@ interface Filter {
 }
 
 function useFilters(kind: BoardKind): Filter[] {
-  const homeStationId = useAppSelector((state) => state.prefs.homeStationId);
-  const home = useNetwork().findStation(homeStationId);
+  const home = useHomeStation();
   const homePrefix = kind === 'arrivals' ? 'From' : 'Stops at';
   const homeFilters =
     home && !home.isHub
@@ -48,7 +47,7 @@ export function HubBoardScreen(): ReactNode {
         <FilterChips
           label="Filter"
           options={filters}
-          value={filterValue}
+          value={selectedFilter?.value ?? 'all'}
           onChange={setFilterValue}
         />
       }

@@ -1,3 +1,6 @@
+import { useNavigator } from '../../navigation/ScreenContext';
+import { ScrollContent } from '../../components/base/ScrollContent';
+import { EmptyState } from '../../components/base/EmptyState';
 import { type ReactNode, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
@@ -15,17 +18,33 @@ export function StationBoardScreen({
   stationId,
   initialKind = 'departures',
 }: ScreenPropsByName['StationBoard']): ReactNode {
+  const navigator = useNavigator();
   const dispatch = useDispatch();
   const [kind, setKind] = useState(initialKind);
+  const station = useNetwork().findStation(stationId);
   const isHome = useAppSelector((state) => state.prefs.homeStationId === stationId);
 
-  useScreenTitle(useNetwork().getStationName(stationId));
+  useScreenTitle(station?.name);
   useTopBarButton({
     icon: isHome ? 'star-filled' : 'star',
     accessibilityLabel: isHome ? 'Remove as home station' : 'Set as home station',
     onPress: () => dispatch(updatePrefs({ homeStationId: isHome ? null : stationId })),
   });
 
+  if (!station) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="map-pin-off"
+          title="This station is no longer in the timetable"
+          message="It may have moved or closed."
+          actions={[
+            { label: 'Find another station', onPress: () => navigator.resetToTab('Stations') },
+          ]}
+        />
+      </ScrollContent>
+    );
+  }
   return (
     <Board
       stationId={stationId}

@@ -1,14 +1,15 @@
-import type { Favourite, NextRun } from '@departure-tracker/domain';
+import { useNowMs } from '../../hooks/useNowMs';
+import type { Favourite, NextRun, NextRunsResponse } from '@departure-tracker/domain';
 import { memo, type ReactNode } from 'react';
 
 import { LinkRow } from '../../components/base/LinkRow';
 import { Section } from '../../components/base/Section';
-import { FreshnessProvider, useDisplayContext } from '../../components/live/FreshnessProvider';
+import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import { RunRow } from '../../components/transit/RunRow';
 import { useNavigator } from '../../navigation/ScreenContext';
 import { useOpenJourney } from '../../navigation/useOpenJourney';
 import { getFavouriteDisplay } from '../../presentation/getFavouriteDisplay';
-import { findNextRun, useNextRunsQuery } from '../../queries/useNextRunsQuery';
+import { findNextRun } from '../../queries/useNextRunsQuery';
 import { useAppSelector } from '../../store/useAppSelector';
 import { findLeadingRun } from './findLeadingRun';
 import { LeaveCard } from './LeaveCard';
@@ -33,10 +34,15 @@ const NextRunRow = memo(function NextRunRow({ favourite, nextRun }: NextRunRowPr
 });
 
 /** The leave-time card for the next favourite, then the next run of each other favourite. */
-export function FavouritesSection(): ReactNode {
+export function FavouritesSection({
+  response,
+}: {
+  response: NextRunsResponse | undefined;
+}): ReactNode {
   const navigator = useNavigator();
   const favourites = useAppSelector((state) => state.favourites);
-  const query = useNextRunsQuery();
+  const { freshness } = useDisplayContext();
+  const nowMs = useNowMs();
 
   if (favourites.length === 0) {
     return (
@@ -50,10 +56,10 @@ export function FavouritesSection(): ReactNode {
       </Section>
     );
   }
-  const leadingRun = query.data && findLeadingRun(favourites, query.data);
+  const leadingRun = findLeadingRun(response?.nextRuns ?? [], nowMs, freshness);
   const otherFavourites = favourites.filter(({ id }) => id !== leadingRun?.favouriteId);
   return (
-    <FreshnessProvider query={query}>
+    <>
       {leadingRun && <LeaveCard nextRun={leadingRun} />}
       {otherFavourites.length > 0 && (
         <Section title="Favourites">
@@ -61,11 +67,11 @@ export function FavouritesSection(): ReactNode {
             <NextRunRow
               key={favourite.id}
               favourite={favourite}
-              nextRun={findNextRun(query.data, favourite.id)}
+              nextRun={findNextRun(response, favourite.id)}
             />
           ))}
         </Section>
       )}
-    </FreshnessProvider>
+    </>
   );
 }

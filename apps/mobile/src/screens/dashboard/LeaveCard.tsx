@@ -8,7 +8,7 @@ import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import { RunRow } from '../../components/transit/RunRow';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useOpenJourney } from '../../navigation/useOpenJourney';
-import { formatShift } from '../../presentation/getFavouriteDisplay';
+import { formatShift, isRunningToday } from '../../presentation/getFavouriteDisplay';
 import { joinDetails } from '../../presentation/joinText';
 import {
   formatArrivalTime,
@@ -42,14 +42,14 @@ const BoardingRow = memo(function BoardingRow({ journey }: { journey: Journey })
 export function LeaveCard({ nextRun }: { nextRun: MatchedRun }): ReactNode {
   const context = useDisplayContext();
   const advice = getLeaveAdvice(nextRun, { ...context, nowMs: useNowMs() });
-  const { journey, shiftMin, isRunningToday } = nextRun;
+  const { journey, shiftMin } = nextRun;
   return (
     <Card>
       <Box accessible padding="l" gap="xxs">
         <Text variant="detail">
           {joinDetails(
             formatJourneyRoute(journey, context.network),
-            !isRunningToday && 'Not running today',
+            !isRunningToday(nextRun, context) && 'Not running today',
             formatShift(shiftMin),
           )}
         </Text>
@@ -63,7 +63,14 @@ export function LeaveCard({ nextRun }: { nextRun: MatchedRun }): ReactNode {
         <Text variant="detail">{advice.detail}</Text>
       </Box>
       <BoardingRow journey={journey} />
-      {advice.alternativeJourney && <BoardingRow journey={advice.alternativeJourney} />}
+      {advice.alternativeJourney && (
+        <Box>
+          <Text variant="badge" color="textMuted" paddingHorizontal="l" paddingTop="m">
+            Next best trip
+          </Text>
+          <BoardingRow journey={advice.alternativeJourney} />
+        </Box>
+      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useHomeStation } from '../../network/useHomeStation';
 import { MAX_WEATHER_AGE_MIN, MINUTE_MS, type Weather } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 
@@ -28,13 +29,12 @@ const WEATHER_ICONS: Record<Weather['iconCode'], IconName> = {
 };
 
 export function WeatherSummary(): ReactNode {
-  const network = useNetwork();
+  const { hub } = useNetwork();
+  const home = useHomeStation();
   const nowMs = useNowMs();
-  const { homeStationId, units } = useAppSelector((state) => state.prefs);
+  const units = useAppSelector((state) => state.prefs.units);
   const position = usePositionQuery().data;
-  const { data: weather, isError } = useWeatherQuery(
-    position ?? network.findStation(homeStationId) ?? network.hub,
-  );
+  const { data: weather, isError } = useWeatherQuery(position ?? home ?? hub);
 
   if (
     !weather ||

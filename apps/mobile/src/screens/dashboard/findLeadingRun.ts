@@ -1,12 +1,12 @@
 import {
-  type Favourite,
   getBoardingStop,
   HOUR_MS,
   type Instant,
   type Journey,
   type NextRun,
-  type NextRunsResponse,
 } from '@departure-tracker/domain';
+
+import type { Freshness } from '../../presentation/Freshness';
 
 export type MatchedRun = NextRun & { journey: Journey; leaveAt: Instant };
 
@@ -19,19 +19,19 @@ function isMatchedRun(nextRun: NextRun): nextRun is MatchedRun {
  * hour, because riders save consecutive trains; otherwise the earliest, which may be under way.
  */
 export function findLeadingRun(
-  favourites: Favourite[],
-  { nextRuns, generatedAt }: NextRunsResponse,
+  nextRuns: NextRun[],
+  nowMs: number,
+  freshness: Freshness,
 ): MatchedRun | undefined {
   const matchedRuns = nextRuns
     .filter(isMatchedRun)
-    // A cached response can include a favourite that has since been deleted.
-    .filter(({ favouriteId }) => favourites.some(({ id }) => id === favouriteId))
+    // The cache can hold yesterday's run, whose delay or cancellation would read as today's.
+    .filter(({ journey }) => freshness !== 'cached' || Date.parse(journey.arriveAt) > nowMs)
     .sort((first, second) => Date.parse(first.leaveAt) - Date.parse(second.leaveAt));
 
   const imminentRun = matchedRuns.find(
     ({ journey, leaveAt }) =>
-      !getBoardingStop(journey).hasDeparted &&
-      Date.parse(leaveAt) - Date.parse(generatedAt) < HOUR_MS,
+      !getBoardingStop(journey).hasDeparted && Date.parse(leaveAt) - nowMs < HOUR_MS,
   );
   return imminentRun ?? matchedRuns[0];
 }

@@ -76,3 +76,9 @@ it('says so when a cancelled run has no alternative', () => {
 
   expect(getAdvice('07:30', { journey }).detail).toBe('There’s no other trip soon');
 });
+
+it('gives no arrival once the last connection is missed', () => {
+  const journey = createJourney({ connectionStatus: 'missed', boarding: { hasDeparted: true } });
+
+  expect(getAdvice('08:05', { journey }).headline).toBe('Connection missed');
+});

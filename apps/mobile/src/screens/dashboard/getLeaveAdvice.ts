@@ -9,7 +9,7 @@ import {
 
 import type { DisplayContext } from '../../presentation/DisplayContext';
 import { formatCountdown } from '../../presentation/formatCountdown';
-import { formatArrivalTime } from '../../presentation/RunDisplay';
+import { formatArrivalTime, isLastConnectionMissed } from '../../presentation/RunDisplay';
 import { getJourneyStatus } from '../../presentation/StatusLabel';
 import { formatOtherDay, getTimeDisplay } from '../../presentation/TimeDisplay';
 import type { MatchedRun } from './findLeadingRun';
@@ -71,6 +71,9 @@ function getDisruptionAdvice(run: MatchedRun, context: AdviceContext): LeaveAdvi
 }
 
 function getUnderWayAdvice({ journey }: MatchedRun, context: AdviceContext): LeaveAdvice {
+  if (isLastConnectionMissed(journey)) {
+    return { headline: 'Connection missed', detail: 'There’s no later one', isDisrupted: true };
+  }
   return {
     headline: `Arrives at ${formatArrivalTime(journey, context.network)}`,
     detail: journey.onwardArriveAt

@@ -8,10 +8,12 @@ import { DAYS_OF_WEEK, formatDaysOfWeek } from '../../presentation/formatDaysOfW
 
 interface DayPickerProps {
   daysOfWeek: number[];
+  /** The trip leaves on the calendar day after its service date. */
+  isAfterMidnight: boolean;
   onChange: (daysOfWeek: number[]) => void;
 }
 
-export function DayPicker({ daysOfWeek, onChange }: DayPickerProps): ReactNode {
+export function DayPicker({ daysOfWeek, isAfterMidnight, onChange }: DayPickerProps): ReactNode {
   function toggleDay(dayOfWeek: number): void {
     onChange(
       daysOfWeek.includes(dayOfWeek)
@@ -58,6 +60,11 @@ export function DayPicker({ daysOfWeek, onChange }: DayPickerProps): ReactNode {
           );
         })}
       </Row>
+      {isAfterMidnight && (
+        <Text variant="detail" paddingHorizontal="l">
+          This trip leaves after midnight, so Fri means Friday night.
+        </Text>
+      )}
     </Box>
   );
 }

@@ -1,10 +1,12 @@
+import { deleteFavourite } from '../../store/favouritesSlice';
+import { useDispatch } from 'react-redux';
+import { AnnouncedText } from '../../components/base/AnnouncedText';
+import { TripFallback } from '../../components/transit/TripFallback';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/base/Button';
 import { ScreenFooter } from '../../components/base/ScreenFooter';
 import { ScrollContent } from '../../components/base/ScrollContent';
-import { Text } from '../../components/base/Text';
-import { QueryFallback } from '../../components/live/QueryFallback';
 import { PunctualityNote } from '../../components/transit/PunctualityNote';
 import { useNavigator } from '../../navigation/ScreenContext';
 import type { ScreenPropsByName } from '../../platform/Navigation';
@@ -14,12 +16,13 @@ import { useFavouriteForm } from './useFavouriteForm';
 
 export function FavouriteSetupScreen(props: ScreenPropsByName['FavouriteSetup']): ReactNode {
   const navigator = useNavigator();
-  const { trip, tripQuery, ...form } = useFavouriteForm(props);
+  const dispatch = useDispatch();
+  const { trip, tripQuery, duplicateId, savedFavourite, ...form } = useFavouriteForm(props);
 
   if (!trip) {
     return (
       <ScrollContent>
-        <QueryFallback query={tripQuery} />
+        <TripFallback query={tripQuery} />
       </ScrollContent>
     );
   }
@@ -28,13 +31,32 @@ export function FavouriteSetupScreen(props: ScreenPropsByName['FavouriteSetup'])
       <ScrollContent>
         <StopFields trip={trip} tripResponse={tripQuery.data} onChange={form.changeStop} />
         {tripQuery.data && <PunctualityNote journey={tripQuery.data.journey} />}
-        <OptionFields options={form.options} onChange={form.changeOptions} />
+        <OptionFields
+          options={form.options}
+          isAfterMidnight={trip.schedDepTime >= '24:00'}
+          onChange={form.changeOptions}
+        />
+        {savedFavourite && (
+          <Button
+            variant="destructive"
+            label="Delete favourite"
+            onPress={() => {
+              dispatch(deleteFavourite(savedFavourite));
+              navigator.resetToTab('Favourites');
+            }}
+          />
+        )}
       </ScrollContent>
       <ScreenFooter>
         {form.errorMessage !== undefined && (
-          <Text variant="label" color="danger" role="alert" aria-live="polite" textAlign="center">
-            {form.errorMessage}
-          </Text>
+          <AnnouncedText text={form.errorMessage} color="danger" textAlign="center" />
+        )}
+        {duplicateId !== undefined && (
+          <Button
+            variant="tonal"
+            label="Edit saved favourite"
+            onPress={() => navigator.pushScreen('FavouriteSetup', { favouriteId: duplicateId })}
+          />
         )}
         <Button
           variant="primary"

@@ -9,15 +9,17 @@ import type { FavouriteOptions } from './useFavouriteForm';
 
 interface OptionFieldsProps {
   options: FavouriteOptions;
+  isAfterMidnight: boolean;
   onChange: (changes: Partial<FavouriteOptions>) => void;
 }
 
-export function OptionFields({ options, onChange }: OptionFieldsProps): ReactNode {
+export function OptionFields({ options, isAfterMidnight, onChange }: OptionFieldsProps): ReactNode {
   return (
     <>
       <Section title="Your routine">
         <DayPicker
           daysOfWeek={options.daysOfWeek}
+          isAfterMidnight={isAfterMidnight}
           onChange={(daysOfWeek) => onChange({ daysOfWeek })}
         />
         <StepperRow

@@ -1,4 +1,3 @@
-import type { StopTime } from '@departure-tracker/domain';
 import { type ReactNode, useState } from 'react';
 
 import { Box } from '../../components/base/Box';
@@ -12,15 +11,14 @@ import { MIN_TOUCH_SIZE } from '../../theme/sizes';
 interface StopPickerProps {
   label: string;
   stationId: string;
-  stops: StopTime[];
+  optionIds: string[];
   onSelect: (stationId: string) => void;
 }
 
 /** A station field that expands into the list of stops to choose from. */
-export function StopPicker({ label, stationId, stops, onSelect }: StopPickerProps): ReactNode {
+export function StopPicker({ label, stationId, optionIds, onSelect }: StopPickerProps): ReactNode {
   const network = useNetwork();
   const [isExpanded, setIsExpanded] = useState(false);
-  const optionIds = [...new Set(stops.map((stop) => stop.stationId))];
   const hasChoice = optionIds.length > 1;
   const icon = isExpanded ? 'chevron-up' : 'chevron-down';
 

@@ -6,6 +6,7 @@ import {
   formatTripPattern,
   type JourneyReference,
   type TripResponse,
+  isDuplicateFavourite,
 } from '@departure-tracker/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -40,6 +41,10 @@ interface FavouriteForm {
   /** Undefined until the trip of a new favourite has loaded. */
   trip: FavouriteTrip | undefined;
   options: FavouriteOptions;
+  /** Undefined for a new favourite. */
+  savedFavourite: Favourite | undefined;
+  /** The id of another favourite that is the same trip. */
+  duplicateId: string | undefined;
   errorMessage: string | undefined;
   canSave: boolean;
   changeStop: (change: StopChange) => void;
@@ -51,7 +56,8 @@ export function useFavouriteForm(props: ScreenPropsByName['FavouriteSetup']): Fa
   const { apiClient, device, store } = useApp();
   const [favouriteId] = useState(() => props.favouriteId ?? createUuid(device));
   const favourites = useAppSelector((state) => state.favourites);
-  const savedFavourite = favourites.find(({ id }) => id === favouriteId);
+  // Read once, so that the form stays as it is while the screen closes after a save or a deletion.
+  const [savedFavourite] = useState(favourites.find(({ id }) => id === favouriteId));
   const nextJourney = findNextRun(useNextRunsQuery().data, favouriteId)?.journey;
   const [chosenReference, setChosenReference] = useState(props.journeyReference);
   const [optionChanges, setOptionChanges] = useState<Partial<FavouriteOptions>>({});
@@ -94,6 +100,8 @@ export function useFavouriteForm(props: ScreenPropsByName['FavouriteSetup']): Fa
     tripQuery,
     trip,
     options,
+    savedFavourite,
+    duplicateId: trip && otherFavourites.find((other) => isDuplicateFavourite(other, trip))?.id,
     errorMessage,
     canSave: errorMessage === undefined && !isTripLoading,
     changeStop: (change) => setChosenReference(reference && { ...reference, ...change }),

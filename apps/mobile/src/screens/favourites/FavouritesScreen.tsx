@@ -1,6 +1,4 @@
-import type { Favourite } from '@departure-tracker/domain';
-import { type ReactNode, useCallback, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import type { ReactNode } from 'react';
 
 import { AlertStatusBanner } from '../../components/AlertStatusBanner';
 import { CardList } from '../../components/base/CardList';
@@ -11,7 +9,6 @@ import { UpdateCaption } from '../../components/live/UpdateCaption';
 import { useNavigator } from '../../navigation/ScreenContext';
 import { useTopBarButton } from '../../navigation/useTopBarButton';
 import { findNextRun, useNextRunsQuery } from '../../queries/useNextRunsQuery';
-import { deleteFavourite } from '../../store/favouritesSlice';
 import { useAppSelector } from '../../store/useAppSelector';
 import { FavouriteRow } from './FavouriteRow';
 import { ReturnTripBanner } from './ReturnTripBanner';
@@ -20,10 +17,9 @@ import { WatchedTrips } from './WatchedTrips';
 
 export function FavouritesScreen(): ReactNode {
   const navigator = useNavigator();
-  const dispatch = useDispatch();
   const favourites = useAppSelector((state) => state.favourites);
   const query = useNextRunsQuery();
-  const [deletedFavourite, setDeletedFavourite] = useState<Favourite>();
+  const deletedFavourite = useAppSelector((state) => state.runtime.deletedFavourite);
   const hasFavourites = favourites.length > 0;
 
   useTopBarButton({
@@ -32,14 +28,6 @@ export function FavouritesScreen(): ReactNode {
     onPress: () => navigator.pushScreen('History', {}),
   });
 
-  const handleDelete = useCallback(
-    (favourite: Favourite) => {
-      dispatch(deleteFavourite(favourite.id));
-      setDeletedFavourite(favourite);
-    },
-    [dispatch],
-  );
-
   return (
     <>
       <LiveScreen query={query}>
@@ -47,13 +35,9 @@ export function FavouritesScreen(): ReactNode {
           items={favourites}
           getKey={(favourite) => favourite.id}
           renderRow={(favourite) => (
-            <FavouriteRow
-              favourite={favourite}
-              nextRun={findNextRun(query.data, favourite.id)}
-              onDelete={handleDelete}
-            />
+            <FavouriteRow favourite={favourite} nextRun={findNextRun(query.data, favourite.id)} />
           )}
-          onRefresh={query.refetch}
+          isRefreshable
           header={
             <>
               <AlertStatusBanner />
@@ -83,9 +67,7 @@ export function FavouritesScreen(): ReactNode {
           }
         />
       </LiveScreen>
-      {deletedFavourite && (
-        <UndoBar favourite={deletedFavourite} onClose={() => setDeletedFavourite(undefined)} />
-      )}
+      {deletedFavourite && <UndoBar favourite={deletedFavourite} />}
     </>
   );
 }

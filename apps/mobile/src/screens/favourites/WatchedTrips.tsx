@@ -4,7 +4,7 @@ import {
   getAlightingStop,
   type Journey,
 } from '@departure-tracker/domain';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, memo, useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { Box } from '../../components/base/Box';
@@ -27,7 +27,12 @@ import {
 import { useAppSelector } from '../../store/useAppSelector';
 import { DeletableRunRow } from './DeletableRunRow';
 
-function ArrivalRow({ journey, onDelete }: { journey: Journey; onDelete: () => void }): ReactNode {
+interface ArrivalRowProps {
+  journey: Journey;
+  onDelete: () => void;
+}
+
+const ArrivalRow = memo(function ArrivalRow({ journey, onDelete }: ArrivalRowProps): ReactNode {
   const openJourney = useOpenJourney();
   const context = useDisplayContext();
   const display = appendDetail(
@@ -41,7 +46,7 @@ function ArrivalRow({ journey, onDelete }: { journey: Journey; onDelete: () => v
       onDelete={onDelete}
     />
   );
-}
+});
 
 function WatchedTrip({ subscription }: { subscription: ArrivalSubscription }): ReactNode {
   const { id, journeyReference, schedArr } = subscription;
@@ -50,16 +55,13 @@ function WatchedTrip({ subscription }: { subscription: ArrivalSubscription }): R
   const query = useTripQuery(journeyReference);
   const journey = query.data?.journey;
   const hasArrived = journey && getAlightingStop(journey).hasArrived;
+  const stopWatching = useCallback(() => dispatch(deleteSubscription(id)), [dispatch, id]);
 
   useEffect(() => {
     if (hasArrived) {
-      dispatch(deleteSubscription(id));
+      stopWatching();
     }
-  }, [dispatch, hasArrived, id]);
-
-  function stopWatching(): void {
-    dispatch(deleteSubscription(id));
-  }
+  }, [hasArrived, stopWatching]);
 
   if (!journey) {
     return (

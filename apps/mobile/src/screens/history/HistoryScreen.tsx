@@ -29,7 +29,7 @@ export function HistoryScreen(): ReactNode {
         items={query.data ?? []}
         getKey={(notification) => notification.id}
         renderRow={(notification) => <NotificationRow notification={notification} today={today} />}
-        onRefresh={query.refetch}
+        isRefreshable
         header={<SectionHeader title={`Last ${NOTIFICATION_HISTORY_DAYS} days`} />}
         emptyState={
           query.data ? (

@@ -5,7 +5,7 @@ import {
   type NotificationKind,
   type NotificationLog,
 } from '@departure-tracker/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, memo } from 'react';
 
 import { useApp } from '../../app/AppContext';
 import { Box } from '../../components/base/Box';
@@ -32,7 +32,7 @@ interface NotificationRowProps {
 }
 
 function Claim({ notification, today }: NotificationRowProps): ReactNode {
-  const { dialogs } = useApp().device;
+  const { dialogs, monitoring } = useApp().device;
   const { claimUrl, claimDeadline } = notification;
   if (claimDeadline !== null && claimDeadline < today) {
     return <Text variant="detail">The claim period has ended.</Text>;
@@ -50,14 +50,17 @@ function Claim({ notification, today }: NotificationRowProps): ReactNode {
           role="link"
           icon="external-link"
           label="Claim"
-          onPress={() => void dialogs.openUrl(claimUrl)}
+          onPress={() => void dialogs.openUrl(claimUrl).catch(monitoring.captureError)}
         />
       )}
     </Row>
   );
 }
 
-export function NotificationRow({ notification, today }: NotificationRowProps): ReactNode {
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+  today,
+}: NotificationRowProps): ReactNode {
   const { timeZone } = useNetwork().region;
   const { kind, title, body, sentAt } = notification;
   const { icon, tone } = KIND_STYLES[kind];
@@ -81,4 +84,4 @@ export function NotificationRow({ notification, today }: NotificationRowProps): 
       {kind === 'guarantee' && <Claim notification={notification} today={today} />}
     </Box>
   );
-}
+});

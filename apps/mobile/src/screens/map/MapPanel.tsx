@@ -1,3 +1,4 @@
+import { useMapCentre } from './useMapCentre';
 import type { Coordinates, VehiclePosition } from '@departure-tracker/domain';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,18 +22,17 @@ export function MapPanel({ vehicles, position, focusedVehicle }: MapPanelProps):
   const { VehicleMap } = useApp().device.components;
   const network = useNetwork();
   const stationFeatures = useMemo(() => createStationFeatures(network.stations), [network]);
-  const [chosenCentre, setChosenCentre] = useState<Coordinates | undefined>(focusedVehicle);
+  const { centre, resetCentre } = useMapCentre(position, focusedVehicle);
   const [selectedRunKey, setSelectedRunKey] = useState(focusedVehicle && getRunKey(focusedVehicle));
   const [isAvailable, setIsAvailable] = useState(true);
   const [loadAttempt, setLoadAttempt] = useState(0);
-  const defaultCentre = position ?? network.hub;
   const selectedVehicle = vehicles.find((vehicle) => getRunKey(vehicle) === selectedRunKey);
 
   return (
     <>
       <VehicleMap
         key={loadAttempt}
-        centre={chosenCentre ?? defaultCentre}
+        centre={centre}
         userPosition={position}
         vehicles={createVehicleFeatures(vehicles, selectedRunKey, network)}
         stations={stationFeatures}
@@ -68,7 +68,7 @@ export function MapPanel({ vehicles, position, focusedVehicle }: MapPanelProps):
           backgroundColor="surface"
           borderWidth={1}
           borderColor="border"
-          onPress={() => setChosenCentre({ ...defaultCentre })}
+          onPress={resetCentre}
         />
       </Box>
       {!isAvailable && (

@@ -8,7 +8,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNetwork } from '../../network/NetworkContext';
 import type { ScreenPropsByName } from '../../platform/Navigation';
 import { usePositionQuery } from '../../queries/usePositionQuery';
-import { useVehiclesQuery } from '../../queries/useVehiclesQuery';
+import { MAP_POLL_INTERVAL_MS, useVehiclesQuery } from '../../queries/useVehiclesQuery';
 import { listNearbyVehicles } from './listNearbyVehicles';
 import { getRunKey } from './mapFeatures';
 import { MapPanel } from './MapPanel';
@@ -17,7 +17,7 @@ import { VehicleList } from './VehicleList';
 export function MapScreen({ focusedVehicle }: ScreenPropsByName['Map']): ReactNode {
   const { hub } = useNetwork();
   const isOnline = useIsOnline();
-  const position = usePositionQuery().data;
+  const position = usePositionQuery({ refetchInterval: MAP_POLL_INTERVAL_MS }).data;
   const query = useVehiclesQuery();
   const nearbyVehicles = listNearbyVehicles(
     query.data?.vehiclePositions ?? [],

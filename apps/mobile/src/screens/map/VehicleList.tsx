@@ -30,7 +30,7 @@ export function VehicleList({ title, nearbyVehicles, query }: VehicleListProps):
       renderRow={({ item, distanceMetres }) => (
         <VehicleRow vehicle={item} distance={formatDistance(distanceMetres, units)} />
       )}
-      onRefresh={query.refetch}
+      isRefreshable
       header={
         <Row justifyContent="space-between" flexWrap="wrap">
           <Text variant="heading" role="heading" paddingHorizontal="xs" flexShrink={1}>

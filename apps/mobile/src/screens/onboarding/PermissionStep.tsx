@@ -74,7 +74,7 @@ export function PermissionStep({
         <Button
           variant="primary"
           label={`Allow ${name}`}
-          onPress={() => void requestPermission().finally(onDone)}
+          onPress={() => void requestPermission().then(onDone)}
         />
         <Button label="Skip" onPress={onDone} />
       </ScreenFooter>

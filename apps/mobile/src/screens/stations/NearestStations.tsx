@@ -23,14 +23,13 @@ export function NearestStations({ onSelect }: { onSelect: (station: Station) => 
   );
 
   if (permission.isMissing) {
-    const label = permission.isBlocked ? 'Open settings' : 'Turn on location';
     return (
       <ScrollContent>
         <EmptyState
           icon="map-pin-off"
           title="Location is off"
           message="Search above, or turn on location to see your nearest stops."
-          actions={[{ label, onPress: () => void permission.enablePermission() }]}
+          actions={[permission.enableAction]}
         />
       </ScrollContent>
     );
@@ -46,7 +45,7 @@ export function NearestStations({ onSelect }: { onSelect: (station: Station) => 
     <LoadingRows />
   );
   return (
-    <ScrollContent onRefresh={refetch}>
+    <ScrollContent isRefreshable>
       <Section title="Nearest stops">
         {nearestStations?.map(({ item, distanceMetres }) => (
           <StationRow

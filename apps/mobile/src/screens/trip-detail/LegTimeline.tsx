@@ -1,3 +1,4 @@
+import { joinDetails } from '../../presentation/joinText';
 import type { TripRun } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 
@@ -13,8 +14,21 @@ interface LegTimelineProps {
   tripRun: TripRun;
   stops: TimelineStop[];
   showsAllStops: boolean;
-  /** Undefined for a leg that must end at the hub. */
-  onSelectDestination: ((stationId: string) => void) | undefined;
+  onSelectDestination: (stationId: string) => void;
+}
+
+/** The boarding stop counts the hidden stops after it, or the trip would look like an express. */
+function collapseStops(stops: TimelineStop[]): TimelineStop[] {
+  const hiddenCount = stops.filter(
+    (stop) => stop.isCollapsible && stop.role === 'intermediate',
+  ).length;
+  const note =
+    hiddenCount > 0 && `Then ${hiddenCount} more ${hiddenCount === 1 ? 'stop' : 'stops'}`;
+  return stops
+    .filter((stop) => !stop.isCollapsible)
+    .map((stop) =>
+      stop.role === 'boarding' ? { ...stop, detail: joinDetails(stop.detail, note) } : stop,
+    );
 }
 
 export function LegTimeline({
@@ -24,7 +38,7 @@ export function LegTimeline({
   onSelectDestination,
 }: LegTimelineProps): ReactNode {
   const line = useNetwork().getLine(tripRun.lineId);
-  const visibleStops = stops.filter((stop) => showsAllStops || !stop.isCollapsible);
+  const visibleStops = showsAllStops ? stops : collapseStops(stops);
   return (
     <Box>
       <Row accessible gap="s" padding="l" paddingBottom="xs">

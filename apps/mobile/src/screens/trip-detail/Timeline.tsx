@@ -1,5 +1,5 @@
 import type { TripResponse } from '@departure-tracker/domain';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useState, memo } from 'react';
 
 import { Box } from '../../components/base/Box';
 import { Button } from '../../components/base/Button';
@@ -10,20 +10,27 @@ import { LegTimeline } from './LegTimeline';
 import { listTimelineStops } from './listTimelineStops';
 import { TransferNote } from './TransferNote';
 
-interface TimelineProps {
-  trip: TripResponse;
+interface TimelineProps extends Pick<
+  TripResponse,
+  'tripRun' | 'onwardTripRun' | 'journey' | 'destIds'
+> {
   onSelectDestination: (stationId: string) => void;
 }
 
-export function Timeline({ trip, onSelectDestination }: TimelineProps): ReactNode {
+export const Timeline = memo(function Timeline({
+  tripRun,
+  onwardTripRun,
+  journey,
+  destIds,
+  onSelectDestination,
+}: TimelineProps): ReactNode {
   const context = useDisplayContext();
   const [showsAllStops, setShowsAllStops] = useState(false);
-  const { tripRun, onwardTripRun, journey } = trip;
   const [firstLeg, onwardLeg] = journey.legs;
-  const firstStops = listTimelineStops(tripRun, firstLeg, context);
+  const firstStops = listTimelineStops(tripRun, firstLeg, onwardLeg ? [] : destIds, context);
   const onwardStops =
-    onwardTripRun && onwardLeg ? listTimelineStops(onwardTripRun, onwardLeg, context) : [];
-  const lastLegStops = onwardLeg ? onwardStops : firstStops;
+    onwardTripRun && onwardLeg ? listTimelineStops(onwardTripRun, onwardLeg, destIds, context) : [];
+  const allStops = [...firstStops, ...onwardStops];
 
   function selectDestination(stationId: string): void {
     // Keeps the later stops in view, so that the rider can choose again.
@@ -39,7 +46,7 @@ export function Timeline({ trip, onSelectDestination }: TimelineProps): ReactNod
             tripRun={tripRun}
             stops={firstStops}
             showsAllStops={showsAllStops}
-            onSelectDestination={onwardLeg ? undefined : selectDestination}
+            onSelectDestination={selectDestination}
           />
           {onwardTripRun && onwardLeg && (
             <>
@@ -53,18 +60,18 @@ export function Timeline({ trip, onSelectDestination }: TimelineProps): ReactNod
             </>
           )}
         </Box>
-        {[...firstStops, ...onwardStops].some((stop) => stop.isCollapsible) && (
+        {allStops.some((stop) => stop.isCollapsible) && (
           <Button
             label={showsAllStops ? 'Show fewer stops' : 'Show all stops'}
             onPress={() => setShowsAllStops(!showsAllStops)}
           />
         )}
       </Card>
-      {lastLegStops.some((stop) => stop.canBeDestination) && (
+      {allStops.some((stop) => stop.canBeDestination) && (
         <Text variant="caption" paddingHorizontal="xs">
           Tap a stop to make it the destination.
         </Text>
       )}
     </>
   );
-}
+});

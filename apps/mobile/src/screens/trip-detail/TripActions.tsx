@@ -20,7 +20,7 @@ import { useArrivalSubscription } from './useArrivalSubscription';
 
 export function TripActions({ trip }: { trip: TripResponse }): ReactNode {
   const { journey, vehiclePosition } = trip;
-  const { dialogs } = useApp().device;
+  const { dialogs, monitoring } = useApp().device;
   const navigator = useNavigator();
   const context = useDisplayContext();
   const { subscription, isLimitReached, watchArrival, stopWatching } =
@@ -56,7 +56,9 @@ export function TripActions({ trip }: { trip: TripResponse }): ReactNode {
           icon="share"
           label="Share"
           flexGrow={1}
-          onPress={() => void dialogs.shareText(formatShareText(journey, context))}
+          onPress={() =>
+            void dialogs.shareText(formatShareText(journey, context)).catch(monitoring.captureError)
+          }
         />
       </Row>
       {canWatch && isLimitReached && (

@@ -1,11 +1,10 @@
+import { TripFallback } from '../../components/transit/TripFallback';
 import { isDuplicateFavourite } from '@departure-tracker/domain';
 import { type ReactNode, useState } from 'react';
 
-import { hasHttpStatus } from '../../api/ApiError';
-import { EmptyState } from '../../components/base/EmptyState';
+import { isPermanentError } from '../../api/ApiError';
 import { ScrollContent } from '../../components/base/ScrollContent';
 import { LiveScreen } from '../../components/live/LiveScreen';
-import { QueryFallback } from '../../components/live/QueryFallback';
 import { UpdateCaption } from '../../components/live/UpdateCaption';
 import { AlertList } from '../../components/transit/AlertList';
 import { PunctualityNote } from '../../components/transit/PunctualityNote';
@@ -25,9 +24,11 @@ import { TripStatusBanner } from './TripStatusBanner';
 export function TripDetailScreen(props: ScreenPropsByName['TripDetail']): ReactNode {
   const navigator = useNavigator();
   const network = useNetwork();
-  const [journeyReference, setJourneyReference] = useState(props.journeyReference);
+  const [destId, setDestId] = useState(props.journeyReference.destId);
+  const journeyReference = { ...props.journeyReference, destId };
   const query = useTripQuery(journeyReference);
-  const trip = query.data;
+  // The cache can still hold a trip that a new timetable has removed.
+  const trip = isPermanentError(query.error) ? undefined : query.data;
   const favourites = useAppSelector((state) => state.favourites);
   const isFavourite =
     trip &&
@@ -40,35 +41,28 @@ export function TripDetailScreen(props: ScreenPropsByName['TripDetail']): ReactN
     onPress: () => navigator.pushScreen('FavouriteSetup', { journeyReference }),
   });
 
-  const fallback = hasHttpStatus(query.error, [400, 404]) ? (
-    <EmptyState
-      icon="calendar"
-      title="This trip is no longer in the timetable"
-      message="It may have finished, or the timetable has changed."
-      actions={[{ label: 'Find a trip', onPress: () => navigator.resetToTab('TripFinder') }]}
-    />
-  ) : (
-    <QueryFallback query={query} />
-  );
-
+  if (!trip) {
+    return (
+      <ScrollContent>
+        <TripFallback query={query} />
+      </ScrollContent>
+    );
+  }
   return (
     <LiveScreen query={query}>
-      <ScrollContent onRefresh={query.refetch}>
-        {trip ? (
-          <>
-            <TripStatusBanner journey={trip.journey} />
-            <TripActions trip={trip} />
-            <AlertList alerts={trip.alerts} maxRowCount={3} />
-            <Timeline
-              trip={trip}
-              onSelectDestination={(destId) => setJourneyReference({ ...journeyReference, destId })}
-            />
-            <PunctualityNote journey={trip.journey} />
-            <UpdateCaption query={query} />
-          </>
-        ) : (
-          fallback
-        )}
+      <ScrollContent isRefreshable>
+        <TripStatusBanner journey={trip.journey} />
+        <TripActions trip={trip} />
+        <AlertList alerts={trip.alerts} maxRowCount={3} />
+        <Timeline
+          tripRun={trip.tripRun}
+          onwardTripRun={trip.onwardTripRun}
+          journey={trip.journey}
+          destIds={trip.destIds}
+          onSelectDestination={setDestId}
+        />
+        <PunctualityNote journey={trip.journey} />
+        <UpdateCaption query={query} />
       </ScrollContent>
     </LiveScreen>
   );

@@ -1,4 +1,5 @@
-import { createJourneyReference, type Journey } from '@departure-tracker/domain';
+import { createReplacementQuery } from './createReplacementQuery';
+import type { Journey } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/base/Banner';
@@ -26,8 +27,7 @@ export function TripStatusBanner({ journey }: { journey: Journey }): ReactNode {
   const { text, tone } = getJourneyStatus(journey, context.freshness);
 
   function openAlternatives(): void {
-    const { originId, destId } = createJourneyReference(journey);
-    navigator.pushScreen('Alternatives', { search: { originId, destId } });
+    navigator.pushScreen('Alternatives', { search: createReplacementQuery(journey, context) });
   }
 
   return (

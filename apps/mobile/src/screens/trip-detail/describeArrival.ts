@@ -1,7 +1,11 @@
 import { findSkippedStop, getAlightingStop, type Journey } from '@departure-tracker/domain';
 
 import type { DisplayContext } from '../../presentation/DisplayContext';
-import { formatArrivalTime, getJourneyDisplay } from '../../presentation/RunDisplay';
+import {
+  formatArrivalTime,
+  getJourneyDisplay,
+  isLastConnectionMissed,
+} from '../../presentation/RunDisplay';
 import { formatOtherDay } from '../../presentation/TimeDisplay';
 
 function selectArrivalVerb(journey: Journey): string {
@@ -27,7 +31,7 @@ export function describeArrival(journey: Journey, { network }: DisplayContext): 
   if (skippedStop) {
     return `This trip will not stop at ${network.getStationName(skippedStop.stationId)}`;
   }
-  if (journey.connectionStatus === 'missed' && !journey.onwardArriveAt) {
+  if (isLastConnectionMissed(journey)) {
     return 'There is no later connection';
   }
   const destination = network.getStationName(getAlightingStop(journey).stationId);
@@ -37,6 +41,7 @@ export function describeArrival(journey: Journey, { network }: DisplayContext): 
 
 export function formatShareText(journey: Journey, context: DisplayContext): string {
   const { scheduledTime, line, title, status } = getJourneyDisplay(journey, 'departure', context);
-  const note = formatOtherDay(journey.departAt, context) ?? status.spokenText;
+  const day = formatOtherDay(journey.departAt, context);
+  const note = day ? `${day}, ${status.spokenText}` : status.spokenText;
   return `${scheduledTime} ${line.mode}, ${title} (${note}). ${describeArrival(journey, context)}.`;
 }

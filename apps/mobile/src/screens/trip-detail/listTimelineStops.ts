@@ -3,10 +3,10 @@ import {
   type Leg,
   MINUTE_MS,
   type TripRun,
+  type StopTime,
 } from '@departure-tracker/domain';
 
 import type { DisplayContext } from '../../presentation/DisplayContext';
-import { getSectionIndexes } from '../../presentation/getSectionIndexes';
 import { joinDetails } from '../../presentation/joinText';
 import { getPlatformDisplay, type PlatformDisplay } from '../../presentation/RunDisplay';
 import { getTimeDisplay } from '../../presentation/TimeDisplay';
@@ -32,6 +32,11 @@ export interface TimelineStop {
   platform: PlatformDisplay | undefined;
 }
 
+/** A looping trip calls at a station twice, so the scheduled time is compared too. */
+function findStopIndex({ stops }: TripRun, { stationId, schedDep }: StopTime): number {
+  return stops.findIndex((stop) => stop.stationId === stationId && stop.schedDep === schedDep);
+}
+
 function getStopRole(stopIndex: number, boardingIndex: number, alightingIndex: number): StopRole {
   if (stopIndex === boardingIndex) {
     return 'boarding';
@@ -42,13 +47,21 @@ function getStopRole(stopIndex: number, boardingIndex: number, alightingIndex: n
   return stopIndex > boardingIndex && stopIndex < alightingIndex ? 'intermediate' : 'outside';
 }
 
+/** `destIds` are the stations of `tripRun` that the rider can make the destination. */
 export function listTimelineStops(
   tripRun: TripRun,
   leg: Leg,
+  destIds: string[],
   context: DisplayContext,
 ): TimelineStop[] {
   const { network, freshness } = context;
-  const { boardingIndex, alightingIndex } = getSectionIndexes(tripRun, leg);
+  const boardingIndex = findStopIndex(tripRun, leg.stops[0]);
+  const alightingIndex = findStopIndex(tripRun, leg.stops[1]);
+  // Of two calls at a station, a rider alights at the first.
+  const stationIds = tripRun.stops.map((stop) => stop.stationId);
+  const destinationIndexes = new Set(
+    destIds.map((id) => stationIds.indexOf(id, boardingIndex + 1)),
+  );
   const isCancelled = tripRun.status === 'cancelled';
   const isTracked = freshness === 'live' && !isCancelled && tripRun.status !== 'completed';
   const nextStopIndex = isTracked ? tripRun.stops.findIndex((stop) => !stop.hasDeparted) : -1;
@@ -79,7 +92,8 @@ export function listTimelineStops(
       isNextStop: stopIndex === nextStopIndex && stopIndex > 0,
       isCollapsible:
         role === 'outside' || (role === 'intermediate' && stopIndex < nextStopIndex - 1),
-      canBeDestination: stopIndex > boardingIndex && role !== 'alighting' && freshness !== 'cached',
+      canBeDestination:
+        destinationIndexes.has(stopIndex) && role !== 'alighting' && freshness !== 'cached',
       platform: showsPlatform
         ? getPlatformDisplay(stop, network.getLine(tripRun.lineId), network)
         : undefined,

@@ -40,6 +40,10 @@ export function TimeFields({ fields, onChange, isDisabled }: SearchFieldsProps):
         ? { date: undefined, time: undefined, arriveBy: undefined }
         : { time, arriveBy: newMode === 'arriveBy' },
     );
+    // Every trip that arrives by the current time has already left.
+    if (newMode === 'arriveBy' && timeMode === 'leaveNow') {
+      setOpenPicker('time');
+    }
   }
 
   function closePicker(): void {

@@ -1,3 +1,5 @@
+import { useNetwork } from '../../network/NetworkContext';
+import { useToday } from '../../hooks/useToday';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../components/base/Button';
@@ -22,6 +24,8 @@ import { useSearchForm } from './useSearchForm';
 export function TripFinderScreen({ initialSearch }: ScreenPropsByName['TripFinder']): ReactNode {
   const navigator = useNavigator();
   const isOnline = useIsOnline();
+  const today = useToday();
+  const { lastServiceDate } = useNetwork();
   const { fields, updateFields, search } = useSearchForm(initialSearch);
   const query = useJourneysQuery(search);
 
@@ -62,7 +66,10 @@ export function TripFinderScreen({ initialSearch }: ScreenPropsByName['TripFinde
     if (!query.data) {
       return <QueryFallback query={query} />;
     }
-    return query.data.isTimetablePublished ? (
+    const { isTimetablePublished, earlierCursor } = query.data;
+    // The stations are served, and the next trip between them is on an unpublished day.
+    const isAfterLastTrip = earlierCursor !== null && (search.date ?? today) === lastServiceDate;
+    return isTimetablePublished && !isAfterLastTrip ? (
       <NoJourneys search={search} />
     ) : (
       <UnpublishedTimetable />
@@ -75,7 +82,7 @@ export function TripFinderScreen({ initialSearch }: ScreenPropsByName['TripFinde
         items={isReversed ? [...journeys].reverse() : journeys}
         getKey={(journey) => journey.id}
         renderRow={(journey) => <JourneyRow journey={journey} />}
-        onRefresh={async () => search && query.refetch()}
+        isRefreshable
         emptyState={renderEmptyState()}
         header={
           <>
