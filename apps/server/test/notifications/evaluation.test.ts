@@ -5,7 +5,14 @@ import { createGtfsArchive } from '../factories/createGtfsArchive';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { startTestServer } from '../support/startTestServer';
 import { waitUntil } from '../support/waitUntil';
-import { assignPlatform, cancelTrip, delayTrip, LINE_ALERT, NO_DISRUPTION } from './commuteFeeds';
+import {
+  assignPlatform,
+  cancelTrip,
+  delayTrip,
+  LINE_ALERT,
+  LISTED_CANCELLATION,
+  NO_DISRUPTION,
+} from './commuteFeeds';
 import { COMMUTE_GTFS, createArrivalSubscription, selectTrip } from './commuteTimetable';
 import { toInstant } from '../support/torontoTime';
 import { pollAndDeliver } from './pollAndDeliver';
@@ -83,6 +90,15 @@ it('judges the guarantee for a run that reappears 5 hours late', async () => {
   await pollAndDeliver(server, '09:00', NO_DISRUPTION);
 
   await pollAndDeliver(server, '13:30', delayTrip(300));
+
+  expect(server.pushSender.messages).toMatchObject([{ data: { kind: 'guarantee' } }]);
+});
+
+it('judges the guarantee for a cancellation that is listed after the scheduled arrival', async () => {
+  await phone.putInstallation({ favourites: [createFavourite()] });
+  await pollAndDeliver(server, '08:35', NO_DISRUPTION);
+
+  await pollAndDeliver(server, '08:40', LISTED_CANCELLATION);
 
   expect(server.pushSender.messages).toMatchObject([{ data: { kind: 'guarantee' } }]);
 });
