@@ -1,10 +1,8 @@
+import { formatArrivalTime, formatJourneyCaveats, formatJourneyRoute } from './journeyText';
 import {
   type BoardRow,
-  formatClockTime,
   getAlightingStop,
   getBoardingStop,
-  getCurrentLeg,
-  getCurrentStop,
   getLastLeg,
   type Journey,
   type Line,
@@ -70,35 +68,6 @@ export function describeRun(display: RunDisplay): string {
     time !== scheduledTime && `${event === 'arrival' ? 'arrives' : 'leaves'} at ${time}`,
     detail.replaceAll(' ·', ',').replace(/ min\b/g, ' minutes'),
     platform && !isServiceRemoved(status) && describePlatform(platform),
-  );
-}
-
-export function formatRoute(originId: string, destId: string, network: Network): string {
-  return `${network.getStationShortName(originId)} to ${network.getStationShortName(destId)}`;
-}
-
-export function formatJourneyRoute(journey: Journey, network: Network): string {
-  return formatRoute(
-    getBoardingStop(journey).stationId,
-    getAlightingStop(journey).stationId,
-    network,
-  );
-}
-
-/** After a missed connection, the rider arrives on the next onward run. */
-export function formatArrivalTime(journey: Journey, network: Network): string {
-  return formatClockTime(journey.onwardArriveAt ?? journey.arriveAt, network.region.timeZone);
-}
-
-export function isLastConnectionMissed({ connectionStatus, onwardArriveAt }: Journey): boolean {
-  return connectionStatus === 'missed' && onwardArriveAt === null;
-}
-
-/** Says what makes the journey's times uncertain; empty when nothing does. */
-export function formatJourneyCaveats(journey: Journey): string {
-  return joinDetails(
-    getCurrentStop(getCurrentLeg(journey)).isEstimate && 'Estimated',
-    journey.connectionStatus === 'atRisk' && 'Connection at risk',
   );
 }
 

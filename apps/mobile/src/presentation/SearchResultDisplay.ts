@@ -1,8 +1,8 @@
+import { formatArrivalTime, isLastConnectionMissed, formatJourneyCaveats } from './journeyText';
 import { getBoardingStop, type Journey, type Mode } from '@departure-tracker/domain';
 
 import type { DisplayContext } from './DisplayContext';
 import { joinDetails, joinSpokenText } from './joinText';
-import { formatArrivalTime, formatJourneyCaveats, isLastConnectionMissed } from './RunDisplay';
 import { getSearchResultStatus, type StatusLabel, isServiceRemoved } from './StatusLabel';
 import { formatOtherDay, getMinutesBetween, getTimeDisplay } from './TimeDisplay';
 

@@ -1,3 +1,4 @@
+import { formatRoute } from './journeyText';
 import {
   DAY_MS,
   type Favourite,
@@ -15,7 +16,7 @@ import type { DisplayContext } from './DisplayContext';
 import { formatDate } from './formatDate';
 import { formatDaysOfWeek } from './formatDaysOfWeek';
 import { joinDetails } from './joinText';
-import { appendDetail, formatRoute, getJourneyDisplay, type RunDisplay } from './RunDisplay';
+import { appendDetail, getJourneyDisplay, type RunDisplay } from './RunDisplay';
 import { createStatusLabel } from './StatusLabel';
 
 /** Describes a timetable change, such as "2 min earlier"; undefined when there is none. */

@@ -1,3 +1,4 @@
+import { formatRoute } from '../../presentation/journeyText';
 import { useToday } from '../../hooks/useToday';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -12,7 +13,6 @@ import { JourneyRow } from '../../components/transit/JourneyRow';
 import { UnpublishedTimetable } from '../../components/transit/UnpublishedTimetable';
 import { useNetwork } from '../../network/NetworkContext';
 import type { ScreenPropsByName } from '../../platform/Navigation';
-import { formatRoute } from '../../presentation/RunDisplay';
 import { useAlternativesQuery } from '../../queries/useAlternativesQuery';
 
 export function AlternativesScreen({ search }: ScreenPropsByName['Alternatives']): ReactNode {

@@ -1,3 +1,4 @@
+import { getPlatformDisplay } from '../../presentation/RunDisplay';
 import type { BoardKind, BoardQuery } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 
@@ -35,9 +36,12 @@ export function Board({
   filters,
 }: BoardProps): ReactNode {
   const query = useBoardQuery(stationId, kind, boardQuery);
-  const hasPlatforms = useNetwork().findStation(stationId)?.modes.includes('train');
+  const network = useNetwork();
   const board = query.data;
   const boardRows = board?.boardRows ?? [];
+  const hasPlatforms = boardRows.some(({ stopTime, lineId }) =>
+    getPlatformDisplay(stopTime, network.getLine(lineId), network),
+  );
   return (
     <LiveScreen query={query}>
       <CardList
@@ -57,7 +61,7 @@ export function Board({
             <AlertList alerts={board?.alerts ?? []} maxRowCount={1} />
             <Row justifyContent="space-between" alignItems="flex-end">
               <UpdateCaption query={query} />
-              {hasPlatforms && boardRows.length > 0 && (
+              {hasPlatforms && (
                 <Text variant="caption" paddingRight="m" aria-hidden>
                   Platform
                 </Text>

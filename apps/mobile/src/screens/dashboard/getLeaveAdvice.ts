@@ -1,3 +1,4 @@
+import { formatArrivalTime, isLastConnectionMissed } from '../../presentation/journeyText';
 import {
   findSkippedStop,
   formatClockTime,
@@ -9,7 +10,6 @@ import {
 
 import type { DisplayContext } from '../../presentation/DisplayContext';
 import { formatCountdown } from '../../presentation/formatCountdown';
-import { formatArrivalTime, isLastConnectionMissed } from '../../presentation/RunDisplay';
 import { getJourneyStatus } from '../../presentation/StatusLabel';
 import { formatOtherDay, getTimeDisplay } from '../../presentation/TimeDisplay';
 import type { MatchedRun } from './findLeadingRun';

@@ -54,7 +54,7 @@ export function FavouriteSetupScreen(props: ScreenPropsByName['FavouriteSetup'])
         {duplicateId !== undefined && (
           <Button
             variant="tonal"
-            label="Edit saved favourite"
+            label="Edit favourite"
             onPress={() => navigator.pushScreen('FavouriteSetup', { favouriteId: duplicateId })}
           />
         )}

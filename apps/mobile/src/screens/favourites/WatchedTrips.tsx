@@ -1,3 +1,4 @@
+import { formatRoute } from '../../presentation/journeyText';
 import {
   type ArrivalSubscription,
   formatClockTime,
@@ -17,7 +18,7 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useOpenJourney } from '../../navigation/useOpenJourney';
 import { useNetwork } from '../../network/NetworkContext';
 import { joinDetails } from '../../presentation/joinText';
-import { appendDetail, formatRoute, getJourneyDisplay } from '../../presentation/RunDisplay';
+import { appendDetail, getJourneyDisplay } from '../../presentation/RunDisplay';
 import { formatOtherDay } from '../../presentation/TimeDisplay';
 import { useTripQuery } from '../../queries/useTripQuery';
 import {

@@ -21,8 +21,8 @@ export function HistoryScreen(): ReactNode {
         <Banner
           isFullWidth
           tone="warning"
-          icon="wifi-off"
-          title="No connection — recent notifications may be missing"
+          icon={isOnline ? 'triangle-alert' : 'wifi-off'}
+          title={`${isOnline ? 'Couldn’t refresh' : 'No connection'} — recent notifications may be missing`}
         />
       )}
       <CardList

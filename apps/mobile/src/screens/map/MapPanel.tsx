@@ -25,13 +25,13 @@ export function MapPanel({ vehicles, position, focusedVehicle }: MapPanelProps):
   const { centre, resetCentre } = useMapCentre(position, focusedVehicle);
   const [selectedRunKey, setSelectedRunKey] = useState(focusedVehicle && getRunKey(focusedVehicle));
   const [isAvailable, setIsAvailable] = useState(true);
-  const [loadAttempt, setLoadAttempt] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
   const selectedVehicle = vehicles.find((vehicle) => getRunKey(vehicle) === selectedRunKey);
 
   return (
     <>
       <VehicleMap
-        key={loadAttempt}
+        key={retryCount}
         centre={centre}
         userPosition={position}
         vehicles={createVehicleFeatures(vehicles, selectedRunKey, network)}
@@ -78,7 +78,7 @@ export function MapPanel({ vehicles, position, focusedVehicle }: MapPanelProps):
               icon="map"
               title="Map unavailable"
               message="You can still use the list of vehicles below."
-              actions={[{ label: 'Try again', onPress: () => setLoadAttempt(loadAttempt + 1) }]}
+              actions={[{ label: 'Try again', onPress: () => setRetryCount(retryCount + 1) }]}
             />
           </ScrollContent>
         </Box>

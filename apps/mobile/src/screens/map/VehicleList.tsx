@@ -8,7 +8,7 @@ import { Row } from '../../components/base/Row';
 import { Text } from '../../components/base/Text';
 import { QueryFallback } from '../../components/live/QueryFallback';
 import { UpdateCaption } from '../../components/live/UpdateCaption';
-import type { Nearby } from '../../network/sortByDistance';
+import type { Nearby } from '../../network/nearbyItems';
 import { formatDistance } from '../../presentation/units';
 import { useAppSelector } from '../../store/useAppSelector';
 import { VEHICLE_RADIUS_METRES } from './listNearbyVehicles';

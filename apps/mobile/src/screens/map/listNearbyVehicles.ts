@@ -1,6 +1,6 @@
 import type { Coordinates, VehiclePosition } from '@departure-tracker/domain';
 
-import { type Nearby, sortByDistance } from '../../network/sortByDistance';
+import { type Nearby, sortByDistance } from '../../network/nearbyItems';
 import { getRunKey } from './mapFeatures';
 
 export const VEHICLE_RADIUS_METRES = 15_000;

@@ -7,7 +7,7 @@ import { ScrollContent } from '../../components/base/ScrollContent';
 import { Section } from '../../components/base/Section';
 import { usePermission } from '../../hooks/usePermission';
 import { useNetwork } from '../../network/NetworkContext';
-import { sortByDistance } from '../../network/sortByDistance';
+import { listNearest } from '../../network/nearbyItems';
 import { usePositionQuery } from '../../queries/usePositionQuery';
 import { StationRow } from './StationRow';
 
@@ -18,7 +18,7 @@ export function NearestStations({ onSelect }: { onSelect: (station: Station) => 
   const permission = usePermission('location');
   const { data: position, isError, refetch } = usePositionQuery();
   const nearestStations = useMemo(
-    () => position && sortByDistance(stations, position).slice(0, STATION_COUNT),
+    () => position && listNearest(stations, position, STATION_COUNT),
     [stations, position],
   );
 

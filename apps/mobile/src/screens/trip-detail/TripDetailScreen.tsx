@@ -1,3 +1,4 @@
+import { formatJourneyRoute } from '../../presentation/journeyText';
 import { TripFallback } from '../../components/transit/TripFallback';
 import { isDuplicateFavourite } from '@departure-tracker/domain';
 import { type ReactNode, useState } from 'react';
@@ -13,7 +14,6 @@ import { useScreenTitle } from '../../navigation/useScreenTitle';
 import { useTopBarButton } from '../../navigation/useTopBarButton';
 import { useNetwork } from '../../network/NetworkContext';
 import type { ScreenPropsByName } from '../../platform/Navigation';
-import { formatJourneyRoute } from '../../presentation/RunDisplay';
 import { useTripQuery } from '../../queries/useTripQuery';
 import { createFavouriteTrip } from '../../store/createFavouriteTrip';
 import { useAppSelector } from '../../store/useAppSelector';

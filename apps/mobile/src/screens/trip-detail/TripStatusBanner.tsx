@@ -1,3 +1,4 @@
+import { formatJourneyCaveats } from '../../presentation/journeyText';
 import { createReplacementQuery } from './createReplacementQuery';
 import type { Journey } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
@@ -7,7 +8,6 @@ import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import { useNavigator } from '../../navigation/ScreenContext';
 import type { IconName } from '../../platform/IconName';
 import { joinDetails } from '../../presentation/joinText';
-import { formatJourneyCaveats } from '../../presentation/RunDisplay';
 import { getJourneyStatus } from '../../presentation/StatusLabel';
 import { formatOtherDay } from '../../presentation/TimeDisplay';
 import type { Tone } from '../../theme/tones';

@@ -1,11 +1,8 @@
+import { formatArrivalTime, isLastConnectionMissed } from '../../presentation/journeyText';
 import { findSkippedStop, getAlightingStop, type Journey } from '@departure-tracker/domain';
 
 import type { DisplayContext } from '../../presentation/DisplayContext';
-import {
-  formatArrivalTime,
-  getJourneyDisplay,
-  isLastConnectionMissed,
-} from '../../presentation/RunDisplay';
+import { getJourneyDisplay } from '../../presentation/RunDisplay';
 import { formatOtherDay } from '../../presentation/TimeDisplay';
 
 function selectArrivalVerb(journey: Journey): string {
