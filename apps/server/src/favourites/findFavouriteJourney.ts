@@ -7,17 +7,23 @@ import {
   SECOND_MS,
 } from '@departure-tracker/domain';
 
+import { memoizeByObject } from '../collections/memoizeByObject';
 import { findDirectJourney } from '../journeys/findDirectJourney';
 import { joinOnwardJourneys } from '../journeys/listScheduledJourneys';
 import type { ScheduledJourney, StationPair } from '../journeys/ScheduledJourney';
+import { sliceByTime } from '../time/sliceByTime';
 import { getRunEndMs } from '../timetable/getRunEndMs';
-import type { Schedule, ServiceDay } from '../timetable/Schedule';
+import type { Schedule, ScheduledRun, ServiceDay } from '../timetable/Schedule';
 import { findFavouriteStations } from './findFavouriteStations';
 import { getShiftMin } from './getShiftMin';
 
 /** A bus this close to the saved time counts as the same trip, whatever its number. */
 const MAX_BUS_SHIFT_MIN = 5;
 const MAX_SHIFT_MS = MAX_TRIP_NUMBER_SHIFT_MIN * MINUTE_MS;
+
+const getMaxDurationMs = memoizeByObject((runs: readonly ScheduledRun[]) =>
+  runs.reduce((maxMs, run) => Math.max(maxMs, getRunEndMs(run) - run.startMs), 0),
+);
 
 /** Lists the direct journeys on the favourite's first line that leave within 30 minutes of its time. */
 function listCandidates(
@@ -28,9 +34,8 @@ function listCandidates(
   const savedMs = serviceDay.startMs + parseServiceTime(schedDepTime) * SECOND_MS;
   const fromMs = savedMs - MAX_SHIFT_MS;
   const toMs = savedMs + MAX_SHIFT_MS;
-  return serviceDay
-    .listRunsByLine(legs[0].lineId)
-    .filter((run) => run.startMs <= toMs && getRunEndMs(run) >= fromMs)
+  const runs = serviceDay.listRunsByLine(legs[0].lineId);
+  return sliceByTime(runs, { fromMs: fromMs - getMaxDurationMs(runs), toMs }, (run) => run.startMs)
     .map((run) => findDirectJourney(run, originId, destId))
     .filter((journey) => journey !== undefined)
     .filter(({ departureMs }) => departureMs >= fromMs && departureMs <= toMs);

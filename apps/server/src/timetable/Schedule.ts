@@ -32,6 +32,7 @@ export interface ServiceDay {
   runs: readonly ScheduledRun[];
   findRun: (tripId: string) => ScheduledRun | undefined;
   listRunsByTripNumber: (tripNumber: string) => readonly ScheduledRun[];
+  /** Ordered by start time. */
   listRunsByLine: (lineId: string) => readonly ScheduledRun[];
   /** Calls where a rider can board, ordered by `timeMs` and then by run key. */
   listDepartures: (stationId: string) => readonly ScheduledCall[];
