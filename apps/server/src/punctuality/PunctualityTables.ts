@@ -11,7 +11,7 @@ export interface ScheduledArrival {
 }
 
 export interface ObservedArrival extends ScheduledArrival {
-  /** Negative when early. Null when a later prediction has replaced the observation. */
+  /** Negative when early. Null when a later prediction or a cancellation voids the observation. */
   delaySeconds: number | null;
 }
 

@@ -1,33 +1,39 @@
 import type { RealtimeSnapshot, RunPrediction } from '../realtime/RealtimeSnapshot';
 import { findRunByKey } from '../timetable/runMatching';
-import type { ScheduledRun } from '../timetable/Schedule';
+import { resolveLiveCall } from '../runs/resolveLiveCall';
+import { type LiveRun, resolveLiveRun } from '../runs/resolveLiveRun';
 import type { TransitState } from '../transit/TransitState';
 import { createScheduledArrival } from './createScheduledArrival';
 import type { ObservedArrival } from './PunctualityTables';
 
 /** Lists the arrivals that were observed, corrected or withdrawn since `previousSnapshot`. */
 export function listArrivalChanges(
-  { schedule, snapshot }: TransitState,
+  state: TransitState,
   previousSnapshot: RealtimeSnapshot | undefined,
 ): ObservedArrival[] {
-  return [...snapshot.predictionsByRunKey].flatMap(([runKey, prediction]) => {
+  return [...state.snapshot.predictionsByRunKey].flatMap(([runKey, prediction]) => {
     const previousPrediction = previousSnapshot?.predictionsByRunKey.get(runKey);
-    const changedRun = prediction !== previousPrediction && findRunByKey(schedule, runKey);
-    return changedRun ? listRunChanges(changedRun, prediction, previousPrediction) : [];
+    const changedRun = prediction !== previousPrediction && findRunByKey(state.schedule, runKey);
+    return changedRun ? listRunChanges(resolveLiveRun(changedRun, state), previousPrediction) : [];
   });
 }
 
 function listRunChanges(
-  run: ScheduledRun,
-  prediction: RunPrediction,
+  liveRun: LiveRun,
   previousPrediction: RunPrediction | undefined,
 ): ObservedArrival[] {
+  const { run, prediction } = liveRun;
   return run.trip.pattern.calls.flatMap((call, callIndex) => {
     const delaySeconds = getObservedDelaySeconds(prediction, callIndex);
-    const hasChanged = delaySeconds !== getObservedDelaySeconds(previousPrediction, callIndex);
-    return call.canAlight && hasChanged
-      ? { ...createScheduledArrival(run, call), delaySeconds }
-      : [];
+    if (
+      !call.canAlight ||
+      delaySeconds === getObservedDelaySeconds(previousPrediction, callIndex)
+    ) {
+      return [];
+    }
+    // Trip updates can keep predicting a call that the cancellations feed has removed.
+    const isServed = !liveRun.isCancelled && !resolveLiveCall(liveRun, callIndex).isSkipped;
+    return { ...createScheduledArrival(run, call), delaySeconds: isServed ? delaySeconds : null };
   });
 }
 

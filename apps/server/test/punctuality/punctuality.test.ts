@@ -121,6 +121,22 @@ describe('recording', () => {
     expect(punctuality.runCount).toBe(5);
   });
 
+  it.each([
+    { isCancelled: true, skippedStopIds: [] },
+    { isCancelled: false, skippedStopIds: ['UN'] },
+  ])(
+    'adds no arrival that trip updates predict despite the cancellation %j',
+    async (cancellation) => {
+      const cancellations = [{ tripNumber: '1000', ...cancellation }];
+      await pollAndDeliver(server, '08:29', { ...delayTrip(0), cancellations });
+      await pollAndDeliver(server, '08:30', { ...delayTrip(0), cancellations });
+
+      const { punctuality } = await fetchPunctuality();
+
+      expect(punctuality.runCount).toBe(5);
+    },
+  );
+
   it('withdraws an arrival that a later prediction replaces', async () => {
     await pollAndDeliver(server, '08:33', delayTrip(3));
     await pollAndDeliver(server, '08:34', delayTrip(10));
