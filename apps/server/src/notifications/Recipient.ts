@@ -1,7 +1,7 @@
 import type { SentEntry } from './deduplication';
 
 /** What the rules know about the owner of a favourite or a subscription, for one run. */
-export interface Recipient {
+interface Recipient {
   notificationsOn: boolean;
   leadMin: number;
   sentEntries: readonly SentEntry[];
