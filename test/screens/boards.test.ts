@@ -69,6 +69,7 @@ describe('a platform change at 07:31', () => {
     const { publishFeeds } = await launchApp({
       feeds: { hubPlatforms: [{ tripNumber: '1001', platform: '9' }] },
     });
+    await findText('Updated 07:30');
     const changedFeeds = { hubPlatforms: [{ tripNumber: '1001', platform: '11' }] };
     await publishFeeds(changedFeeds, toInstant('07:31'));
     await publishFeeds(changedFeeds, toInstant(time));

@@ -1,6 +1,7 @@
+import { launchWithSearch } from '../support/launchWithSearch';
 import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
-import { openFavouriteSetup } from '../support/flows';
+import { openSearchResult } from '../support/flows';
 import { launchApp } from '../support/launchApp';
 import {
   findControl,
@@ -25,17 +26,19 @@ async function editFavourite() {
 }
 
 it('presets the days from the service calendar', async () => {
-  await launchApp();
+  await launchWithSearch('OA', 'UN');
 
-  await openFavouriteSetup('Oakville', 'Union', '08:00');
+  await openSearchResult('08:00');
+  await pressControl('Add to favourites');
   await findText('Days you ride');
 
   expect(listCheckedDays()).toEqual(['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']);
 });
 
 it('leads to Favourites with the saved trip', async () => {
-  await launchApp();
-  await openFavouriteSetup('Oakville', 'Pickering', '08:00');
+  await launchWithSearch('OA', 'PIN');
+  await openSearchResult('08:00');
+  await pressControl('Add to favourites');
 
   await pressControl('Save favourite');
 
@@ -92,7 +95,7 @@ it('leads from a duplicate to the saved favourite', async () => {
   await pressControl(/^08:00 train to/);
   await pressControl('In favourites');
 
-  await pressControl('Edit saved favourite');
+  await pressControl('Edit favourite');
 
   expect(await findLabel('22 minutes')).toBeOnTheScreen();
 });
@@ -134,8 +137,9 @@ it('sends the platform once platform updates are switched on', async () => {
 });
 
 it('offers the return trip in the evening after saving a morning trip', async () => {
-  await launchApp();
-  await openFavouriteSetup('Oakville', 'Union', '08:00');
+  await launchWithSearch('OA', 'UN');
+  await openSearchResult('08:00');
+  await pressControl('Add to favourites');
   await pressControl('Save favourite');
 
   await pressControl('Add return trip');

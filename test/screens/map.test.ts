@@ -1,8 +1,9 @@
+import { launchWithSearch } from '../support/launchWithSearch';
 import { toInstant, MONDAY } from '../../apps/server/test/support/torontoTime';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { createDelay } from '../../apps/server/test/factories/createSnapshot';
-import { openTrip } from '../support/flows';
+import { openSearchResult } from '../support/flows';
 import { launchApp } from '../support/launchApp';
 import {
   findControl,
@@ -98,8 +99,8 @@ it('keeps the vehicle list usable when the map is unavailable', async () => {
 });
 
 it('shows a vehicle beyond 15 km through "Show on map"', async () => {
-  await launchApp({ now, feeds });
-  await openTrip('Oakville', 'Burlington', '08:22');
+  await launchWithSearch('OA', 'BU', { now, feeds });
+  await openSearchResult('08:22');
 
   await pressControl('Show on map');
 
@@ -108,9 +109,9 @@ it('shows a vehicle beyond 15 km through "Show on map"', async () => {
 });
 
 it('offers no "Show on map" for a run without a position', async () => {
-  await launchApp({ now, feeds });
+  await launchWithSearch('OA', 'UN', { now, feeds });
 
-  await openTrip('Oakville', 'Union', '08:20');
+  await openSearchResult('08:20');
   await findControl('Share');
 
   expect(getVisibleScreen().queryByText('Show on map')).toBeNull();

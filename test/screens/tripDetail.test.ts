@@ -1,3 +1,4 @@
+import { launchWithSearch } from '../support/launchWithSearch';
 import { toInstant, MONDAY } from '../../apps/server/test/support/torontoTime';
 import { waitFor } from '@testing-library/react-native';
 import {
@@ -6,7 +7,7 @@ import {
   createDelay,
   createSkippedStop,
 } from '../../apps/server/test/factories/createSnapshot';
-import { openFavouriteSetup, openTrip } from '../support/flows';
+import { openFavouriteSetup, openTrip, openSearchResult } from '../support/flows';
 import { launchApp } from '../support/launchApp';
 import {
   findLabel,
@@ -21,26 +22,28 @@ import {
 const DELAYED_FEEDS = { tripUpdates: [createDelay({ tripId: '1000', delayMin: 8 })] };
 
 it('shows the predicted and scheduled time of each stop', async () => {
-  await launchApp({ feeds: DELAYED_FEEDS });
+  await launchWithSearch('OA', 'UN', { feeds: DELAYED_FEEDS });
 
-  await openTrip('Oakville', 'Union', '08:08');
+  await openSearchResult('08:08');
 
   expect(await findLabel('Clarkson GO, 08:16, scheduled 08:08.')).toBeOnTheScreen();
 });
 
 it('names the stop that a trip skips', async () => {
-  await launchApp({
+  await launchWithSearch('OA', 'UN', {
     feeds: { tripUpdates: [createSkippedStop({ tripId: '1000', stopId: 'OA' })] },
   });
 
-  await openTrip('Oakville', 'Union', '08:00');
+  await openSearchResult('08:00');
 
   expect(await findText('This trip will not stop at Oakville GO')).toBeOnTheScreen();
 });
 
 it('leads from a cancelled trip to Alternatives', async () => {
-  await launchApp({ feeds: { tripUpdates: [createCancellation({ tripId: '1000' })] } });
-  await openTrip('Oakville', 'Union', '08:00');
+  await launchWithSearch('OA', 'UN', {
+    feeds: { tripUpdates: [createCancellation({ tripId: '1000' })] },
+  });
+  await openSearchResult('08:00');
 
   await pressControl('See alternatives');
 
@@ -49,8 +52,10 @@ it('leads from a cancelled trip to Alternatives', async () => {
 });
 
 it('lists the alternatives around a cancelled trip that is hours ahead', async () => {
-  await launchApp({ feeds: { tripUpdates: [createCancellation({ tripId: '1004' })] } });
-  await openTrip('Oakville', 'Union', '09:00');
+  await launchWithSearch('OA', 'UN', {
+    feeds: { tripUpdates: [createCancellation({ tripId: '1004' })] },
+  });
+  await openSearchResult('09:00');
 
   await pressControl('See alternatives');
 
@@ -58,18 +63,18 @@ it('lists the alternatives around a cancelled trip that is hours ahead', async (
 });
 
 it("shows an alert on the trip's line", async () => {
-  await launchApp({
+  await launchWithSearch('OA', 'UN', {
     feeds: { alerts: [createAlert({ lineIds: ['LW'], header: 'Signal problem' })] },
   });
 
-  await openTrip('Oakville', 'Union', '08:00');
+  await openSearchResult('08:00');
 
   expect(await findText('Signal problem')).toBeOnTheScreen();
 });
 
 it('shows the stops before the origin on request', async () => {
-  await launchApp();
-  await openTrip('Oakville', 'Union', '08:00');
+  await launchWithSearch('OA', 'UN');
+  await openSearchResult('08:00');
 
   await pressControl('Show all stops');
 
@@ -86,8 +91,8 @@ it('counts the passed stops that it hides', async () => {
 });
 
 it('makes a pressed stop the destination', async () => {
-  await launchApp();
-  await openTrip('Oakville', 'Union', '08:00');
+  await launchWithSearch('OA', 'UN');
+  await openSearchResult('08:00');
 
   await pressControl(/^Clarkson GO/);
 
@@ -99,8 +104,8 @@ it.each([
   ['a second call at the origin', 'OA 08:00, CL 08:08, UN 08:30, OA 09:00'],
   ['a second call at a station', 'OA 08:00, CL 08:08, UN 08:30, CL 08:50'],
 ])('does not offer %s as the destination', async (_description, stops) => {
-  await launchApp({ gtfs: { trips: [{ id: '1000', lineId: 'LW', stops }] } });
-  await openTrip('Oakville', 'Clarkson', '08:00');
+  await launchWithSearch('OA', 'CL', { gtfs: { trips: [{ id: '1000', lineId: 'LW', stops }] } });
+  await openSearchResult('08:00');
   await pressControl('Show all stops');
 
   await pressControl(/^Union Station GO/);
@@ -135,8 +140,8 @@ it('shares the status of a trip that leaves after midnight', async () => {
 });
 
 it('shares the arrival time as text', async () => {
-  const { device } = await launchApp({ feeds: DELAYED_FEEDS });
-  await openTrip('Oakville', 'Union', '08:08');
+  const { device } = await launchWithSearch('OA', 'UN', { feeds: DELAYED_FEEDS });
+  await openSearchResult('08:08');
 
   await pressControl('Share');
 
@@ -147,8 +152,8 @@ it('shares the arrival time as text', async () => {
 
 describe('Watch', () => {
   async function watchTrip() {
-    const session = await launchApp();
-    await openTrip('Oakville', 'Union', '08:00');
+    const session = await launchWithSearch('OA', 'UN');
+    await openSearchResult('08:00');
     await pressControl('Watch', 'switch');
     await session.waitForSync();
     return session;
@@ -175,8 +180,10 @@ describe('Watch', () => {
   });
 
   it('lists a missed connection by the arrival of the next onward run', async () => {
-    await launchApp({ feeds: { tripUpdates: [createDelay({ tripId: '1002', delayMin: 10 })] } });
-    await openTrip('Oakville', 'Pickering', '08:30');
+    await launchWithSearch('OA', 'PIN', {
+      feeds: { tripUpdates: [createDelay({ tripId: '1002', delayMin: 10 })] },
+    });
+    await openSearchResult('08:30');
     await pressControl('Watch', 'switch');
 
     await openTab('Favourites');

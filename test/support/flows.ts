@@ -42,9 +42,13 @@ export async function pickTime(time) {
 }
 
 /** Opens Trip Detail for the search result that departs at `time`. */
+export async function openSearchResult(time) {
+  await pressControl(new RegExp(`^${time} \\w+, arrives`));
+}
+
 export async function openTrip(originName, destinationName, time) {
   await searchTrips(originName, destinationName);
-  await pressControl(new RegExp(`^${time} `));
+  await openSearchResult(time);
 }
 
 export async function openFavouriteSetup(originName, destinationName, time) {

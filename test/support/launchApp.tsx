@@ -1,6 +1,9 @@
+import { releaseMemory } from './releaseMemory';
+import { setLastSearch } from '../../apps/mobile/src/store/recentsSlice';
+import { renderNavigationMock } from './renderNavigationMock';
 import { Dimensions } from 'react-native';
 import { toInstant } from '../../apps/server/test/support/torontoTime';
-import { configure, render, waitFor } from '@testing-library/react-native';
+import { configure, waitFor } from '@testing-library/react-native';
 
 import { createApp } from '../../apps/mobile/src/app/createApp';
 import { startNavigation } from '../../apps/mobile/src/native/navigation/startNavigation';
@@ -9,10 +12,8 @@ import { saveFavourite } from '../../apps/mobile/src/store/favouritesSlice';
 import { completeOnboarding } from '../../apps/mobile/src/store/installationSlice';
 import { updatePrefs } from '../../apps/mobile/src/store/prefsSlice';
 import { FakeDevice } from '../../apps/mobile/test/fakes/FakeDevice';
-import { ApplicationMock } from '../../apps/mobile/test/native/navigationMock';
 import { startTestServer } from '../../apps/server/test/support/startTestServer';
 import { waitUntil } from '../../apps/server/test/support/waitUntil';
-import { clearNavigationMock } from './clearNavigationMock';
 import { triggerPolls } from './pollTimers';
 import { TRIPS } from './timetable';
 
@@ -35,24 +36,24 @@ afterEach(async () => {
   jest.restoreAllMocks();
 });
 
-function storeRiderData(device, { prefs, favourites }) {
+afterAll(releaseMemory);
+
+function storeRiderData(device, { prefs, favourites, lastSearch }) {
   const store = createStore(device);
   store.dispatch(completeOnboarding());
   store.dispatch(updatePrefs(prefs));
+  store.dispatch(setLastSearch(lastSearch));
   favourites.forEach((favourite) => store.dispatch(saveFavourite(favourite)));
 }
 
-function startProcess(device, serverUrl) {
+async function startProcess(device, serverUrl) {
+  const { unmount } = await renderNavigationMock();
   const app = createApp({ device, serverUrl });
-  let stopNavigation;
-  const { unmount } = render(
-    <ApplicationMock entryPoint={() => (stopNavigation = startNavigation(app))} />,
-  );
+  const stopNavigation = startNavigation(app);
 
   async function stopProcess() {
     stopNavigation();
     unmount();
-    await clearNavigationMock();
     await app.queryClient.cancelQueries();
     app.queryClient.clear();
   }
@@ -62,7 +63,7 @@ function startProcess(device, serverUrl) {
 /**
  * Starts the real server on a temporary database, and the real screens on a fake phone under the
  * navigation library's mock. Both stop after the test. Unless `isFirstLaunch`, the rider has
- * completed Onboarding with `prefs` and `favourites`.
+ * completed Onboarding with `prefs`, `favourites` and `lastSearch`.
  */
 export async function launchApp({
   now = toInstant('07:30'),
@@ -70,6 +71,7 @@ export async function launchApp({
   feeds = {},
   prefs = {},
   favourites = [],
+  lastSearch = null,
   deviceOptions = {},
   isFirstLaunch = false,
   fontScale = 1,
@@ -91,9 +93,9 @@ export async function launchApp({
 
   const device = new FakeDevice({ clock: server.clock, ...deviceOptions });
   if (!isFirstLaunch) {
-    storeRiderData(device, { prefs, favourites });
+    storeRiderData(device, { prefs, favourites, lastSearch });
   }
-  let appProcess = startProcess(device, server.url);
+  let appProcess = await startProcess(device, server.url);
   cleanups.push(() => appProcess.stopProcess());
 
   async function waitForRequests() {
@@ -126,7 +128,7 @@ export async function launchApp({
     },
     relaunchApp: async () => {
       await appProcess.stopProcess();
-      appProcess = startProcess(device, server.url);
+      appProcess = await startProcess(device, server.url);
     },
   };
 }
