@@ -36,10 +36,14 @@ function buildFavouritePreset(schedule: Schedule, journey: ScheduledJourney): Fa
   const daysOfWeek = new Set<number>();
   for (let dayOffset = -MAX_DAY_OFFSET; dayOffset <= MAX_DAY_OFFSET; dayOffset += 1) {
     const serviceDate = addDays(firstLeg.run.serviceDate, dayOffset);
+    const dayOfWeek = getDayOfWeek(serviceDate);
+    if (daysOfWeek.has(dayOfWeek)) {
+      continue;
+    }
     const match = findFavouriteJourney(schedule, favouriteTrip, serviceDate);
     // Only the exact time counts: weekend trains reuse weekday numbers at other times.
     if (match && getShiftMin(match, schedDepTime) === 0) {
-      daysOfWeek.add(getDayOfWeek(serviceDate));
+      daysOfWeek.add(dayOfWeek);
     }
   }
   return { schedDepTime, daysOfWeek: [...daysOfWeek].sort((first, second) => first - second) };
