@@ -1,11 +1,11 @@
-import { toInstant } from '../../apps/server/test/support/torontoTime';
-import { createGtfsArchive } from '../../apps/server/test/factories/createGtfsArchive';
 import { themes } from '../../apps/mobile/src/theme/themes';
+import { createGtfsArchive } from '../../apps/server/test/factories/createGtfsArchive';
 import { createAlert, createDelay } from '../../apps/server/test/factories/createSnapshot';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { openHubBoard, openStationBoard } from '../support/flows';
 import { launchApp } from '../support/launchApp';
 import { TRIPS } from '../support/timetable';
-import { findText, listRowLabels, pressControl, findLabel } from '../support/ui';
+import { findLabel, findText, listRowLabels, pressControl } from '../support/ui';
 
 describe('Hub Board', () => {
   it('lists the departures of the next 90 minutes', async () => {
@@ -132,6 +132,17 @@ describe('Station Board', () => {
     await pressControl(/^08:00 train/);
 
     expect(await findText('Oakville to Union Station')).toBeOnTheScreen();
+  });
+
+  it('opens the pressed call of a run that arrives twice', async () => {
+    const trips = [{ id: 'loop', lineId: 'LW', stops: 'BU 07:45, OA 08:00, CL 08:10, OA 08:20' }];
+    await launchApp({ gtfs: { trips } });
+    await openStationBoard('Oakville');
+    await pressControl('Arrivals', 'radio');
+
+    await pressControl(/^08:20 train/);
+
+    expect(await findText('Arrives at Oakville GO at 08:20')).toBeOnTheScreen();
   });
 
   it('opens an arrival at this station', async () => {

@@ -24,19 +24,23 @@ function createDirectJourney(leg: ScheduledLeg): ScheduledJourney {
 
 /**
  * Finds the section of a run from one station to another. Where a run calls at a station twice,
- * this is its first arrival at `destId` after `originId`, from the last departure before that.
+ * this is its first arrival at `destId` after `originId`, from the last departure before that,
+ * unless `selectedCalls` names another.
  */
 export function findDirectJourney(
   run: ScheduledRun,
   originId: string,
   destId: string,
+  selectedCalls?: Partial<Pick<ScheduledLeg, 'boardingIndex' | 'alightingIndex'>>,
 ): ScheduledJourney | undefined {
   const { boardingStationIds, alightingStationIds } = getStationIds(run.trip.pattern);
-  const firstBoardingIndex = boardingStationIds.indexOf(originId);
-  const alightingIndex = alightingStationIds.indexOf(destId, firstBoardingIndex + 1);
-  if (firstBoardingIndex === -1 || alightingIndex === -1) {
+  const firstBoardingIndex = selectedCalls?.boardingIndex ?? boardingStationIds.indexOf(originId);
+  const alightingIndex =
+    selectedCalls?.alightingIndex ?? alightingStationIds.indexOf(destId, firstBoardingIndex + 1);
+  if (firstBoardingIndex === -1 || alightingIndex <= firstBoardingIndex) {
     return undefined;
   }
-  const boardingIndex = boardingStationIds.lastIndexOf(originId, alightingIndex - 1);
+  const boardingIndex =
+    selectedCalls?.boardingIndex ?? boardingStationIds.lastIndexOf(originId, alightingIndex - 1);
   return createDirectJourney({ run, boardingIndex, alightingIndex });
 }

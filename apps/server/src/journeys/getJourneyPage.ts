@@ -27,8 +27,13 @@ function isBeyondCursor({ timeMs, tieIndex }: IndexedJourney, cursor: JourneyCur
   return cursor.direction === 'later' ? isLater : !isLater;
 }
 
-function isDominated({ dominators }: IndexedJourney, state: TransitState): boolean {
-  return dominators.some((dominator) => isUsable(resolveLiveJourney(dominator, state)));
+function isDominated({ journey, dominators }: IndexedJourney, state: TransitState): boolean {
+  return dominators.some((dominator) => {
+    const liveDominator = resolveLiveJourney(dominator, state);
+    // A missed connection shows its next onward run, so its first leg needs no second row.
+    const hasSameFirstRun = dominator.legs[0].run.key === journey.legs[0].run.key;
+    return hasSameFirstRun ? liveDominator.isServed : isUsable(liveDominator);
+  });
 }
 
 /** Lists, in ascending order, the `limit` undominated journeys that are nearest to `cursor`. */

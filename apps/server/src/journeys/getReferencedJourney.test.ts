@@ -1,5 +1,5 @@
 import { createSchedule } from '../../test/factories/createSchedule';
-import { MONDAY, TUESDAY } from '../../test/support/torontoTime';
+import { MONDAY, toInstant, TUESDAY } from '../../test/support/torontoTime';
 import { findReferencedJourney } from './findReferencedJourney';
 import { getReferencedJourney } from './getReferencedJourney';
 import { getStationPair } from './getStationPair';
@@ -17,6 +17,11 @@ beforeAll(async () => {
         stops: 'BO 07:50, OA 08:00, CL 08:08 noDropOff, EX 08:24 noPickup, UN 08:30',
       },
       { id: 'east', lineId: 'LE', stops: 'UN 08:40, SC 09:00, PIN 09:20' },
+      {
+        id: 'twice',
+        lineId: 'LW',
+        stops: 'OA 08:00, CL 08:10, OA 08:20, UN 08:50, DA 09:00, UN 09:10',
+      },
       { id: 'loop', lineId: '18', stops: '00137 08:00, 00194 08:30, 00137 09:00' },
     ],
   });
@@ -51,6 +56,19 @@ it.each([
   expect(() => getReferencedJourney(schedule, { ...REFERENCE, ...fields })).toThrow(
     expect.objectContaining({ statusCode, message: expect.stringContaining(message) }),
   );
+});
+
+it.each([
+  ['the shortest section by default', {}, [2, 3]],
+  ['the earlier call by schedDep', { schedDep: toInstant('08:00') }, [0, 3]],
+  ['the later call by schedArr', { schedArr: toInstant('09:10') }, [2, 5]],
+  ['the shortest section when schedDep matches no call', { schedDep: toInstant('08:01') }, [2, 3]],
+])('selects %s where a run visits both stations twice', (_description, fields, expectedIndexes) => {
+  const reference = { ...REFERENCE, tripId: 'twice', originId: 'OA', destId: 'UN', ...fields };
+
+  const [{ boardingIndex, alightingIndex }] = getReferencedJourney(schedule, reference).legs;
+
+  expect([boardingIndex, alightingIndex]).toEqual(expectedIndexes);
 });
 
 it('findReferencedJourney returns undefined for a refused reference', () => {

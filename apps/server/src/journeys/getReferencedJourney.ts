@@ -1,7 +1,8 @@
-import type { CalendarDate, JourneyReference } from '@departure-tracker/domain';
+import type { CalendarDate, Instant, JourneyReference } from '@departure-tracker/domain';
 
 import { HttpError } from '../http/HttpError';
 import type { Schedule, ScheduledRun } from '../timetable/Schedule';
+import { getScheduledArrivalMs, getScheduledDepartureMs } from '../timetable/scheduledCalls';
 import { getStationId } from '../transit/getStationId';
 import { findDirectJourney } from './findDirectJourney';
 import { joinAtHub } from './joinAtHub';
@@ -47,6 +48,20 @@ function getDestId(schedule: Schedule, { trip }: ScheduledRun, stopId = ''): str
   return alightingCall.stationId;
 }
 
+/** An `instant` that matches no call is ignored, because a new timetable can move the call. */
+function findCallIndex(
+  run: ScheduledRun,
+  stationId: string,
+  instant: Instant | undefined,
+  getScheduledMs: (run: ScheduledRun, callIndex: number) => number,
+): number | undefined {
+  const timeMs = instant && Date.parse(instant);
+  const callIndex = run.trip.pattern.calls.findIndex(
+    (call, index) => call.stationId === stationId && getScheduledMs(run, index) === timeMs,
+  );
+  return callIndex === -1 ? undefined : callIndex;
+}
+
 /** Returns the journey that a reference identifies, or throws a 4xx that names the parameter. */
 export function getReferencedJourney(
   schedule: Schedule,
@@ -61,7 +76,10 @@ export function getReferencedJourney(
   const destId = getDestId(schedule, onwardRun ?? run, reference.destId);
 
   if (!onwardRun) {
-    const directJourney = findDirectJourney(run, originId, destId);
+    const directJourney = findDirectJourney(run, originId, destId, {
+      boardingIndex: findCallIndex(run, originId, reference.schedDep, getScheduledDepartureMs),
+      alightingIndex: findCallIndex(run, destId, reference.schedArr, getScheduledArrivalMs),
+    });
     if (!directJourney) {
       throw new HttpError(
         400,

@@ -127,7 +127,7 @@ export function listExpectedJourneys(scenario, { originId, destId, arriveBy }) {
     journeys.some(
       (otherJourney, otherIndex) =>
         !otherJourney.isCancelled &&
-        !missesConnection(otherJourney) &&
+        (!missesConnection(otherJourney) || otherJourney.legs[0].run === journey.legs[0].run) &&
         isNoWorse(otherJourney, journey) &&
         (!isNoWorse(journey, otherJourney) || otherIndex < index),
     );

@@ -35,6 +35,8 @@ export const journeyReferenceSchema = z.object({
   serviceDate: calendarDateSchema,
   originId: idSchema.optional().describe('Defaults to the first stop.'),
   destId: idSchema.optional().describe('Defaults to the last stop.'),
+  schedDep: instantSchema.optional().describe('Selects one of several calls at originId.'),
+  schedArr: instantSchema.optional().describe('Selects one of several calls at destId.'),
   onwardTripId: idSchema.optional().describe('The second leg of a through-hub journey.'),
   onwardServiceDate: calendarDateSchema.optional().describe('Defaults to serviceDate.'),
 });

@@ -33,7 +33,9 @@ export const BoardRowItem = memo(function BoardRowItem({
 
   function openTrip(): void {
     const { tripId, serviceDate, stopTime } = boardRow;
-    const section = isArrival ? { destId: stopTime.stationId } : { originId: stopTime.stationId };
+    const section = isArrival
+      ? { destId: stopTime.stationId, schedArr: stopTime.schedArr ?? undefined }
+      : { originId: stopTime.stationId, schedDep: stopTime.schedDep ?? undefined };
     navigator.pushScreen('TripDetail', { journeyReference: { tripId, serviceDate, ...section } });
   }
 

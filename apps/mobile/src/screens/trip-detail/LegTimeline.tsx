@@ -1,4 +1,3 @@
-import { joinDetails } from '../../presentation/joinText';
 import type { TripRun } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 
@@ -7,6 +6,7 @@ import { Row } from '../../components/base/Row';
 import { Text } from '../../components/base/Text';
 import { LineBadge } from '../../components/transit/LineBadge';
 import { useNetwork } from '../../network/NetworkContext';
+import { joinDetails } from '../../presentation/joinText';
 import type { TimelineStop } from './listTimelineStops';
 import { TimelineRow } from './TimelineRow';
 

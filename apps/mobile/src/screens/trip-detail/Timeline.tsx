@@ -1,5 +1,5 @@
 import type { TripResponse } from '@departure-tracker/domain';
-import { type ReactNode, useState, memo } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { Box } from '../../components/base/Box';
 import { Button } from '../../components/base/Button';

@@ -1,5 +1,3 @@
-import { formatJourneyRoute } from '../../presentation/journeyText';
-import { TripFallback } from '../../components/transit/TripFallback';
 import { isDuplicateFavourite } from '@departure-tracker/domain';
 import { type ReactNode, useState } from 'react';
 
@@ -9,11 +7,13 @@ import { LiveScreen } from '../../components/live/LiveScreen';
 import { UpdateCaption } from '../../components/live/UpdateCaption';
 import { AlertList } from '../../components/transit/AlertList';
 import { PunctualityNote } from '../../components/transit/PunctualityNote';
+import { TripFallback } from '../../components/transit/TripFallback';
 import { useNavigator } from '../../navigation/ScreenContext';
 import { useScreenTitle } from '../../navigation/useScreenTitle';
 import { useTopBarButton } from '../../navigation/useTopBarButton';
 import { useNetwork } from '../../network/NetworkContext';
 import type { ScreenPropsByName } from '../../platform/Navigation';
+import { formatJourneyRoute } from '../../presentation/journeyText';
 import { useTripQuery } from '../../queries/useTripQuery';
 import { createFavouriteTrip } from '../../store/createFavouriteTrip';
 import { useAppSelector } from '../../store/useAppSelector';
@@ -38,7 +38,11 @@ export function TripDetailScreen(props: ScreenPropsByName['TripDetail']): ReactN
   useTopBarButton({
     icon: isFavourite ? 'star-filled' : 'star',
     accessibilityLabel: isFavourite ? 'In favourites' : 'Add to favourites',
-    onPress: () => navigator.pushScreen('FavouriteSetup', { journeyReference }),
+    // A favourite names stations, so it cannot select one of two calls at the same station.
+    onPress: () =>
+      navigator.pushScreen('FavouriteSetup', {
+        journeyReference: { ...journeyReference, schedDep: undefined, schedArr: undefined },
+      }),
   });
 
   if (!trip) {

@@ -1,5 +1,3 @@
-import { formatJourneyCaveats } from '../../presentation/journeyText';
-import { createReplacementQuery } from './createReplacementQuery';
 import type { Journey } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 
@@ -8,9 +6,11 @@ import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import { useNavigator } from '../../navigation/ScreenContext';
 import type { IconName } from '../../platform/IconName';
 import { joinDetails } from '../../presentation/joinText';
+import { formatJourneyCaveats } from '../../presentation/journeyText';
 import { getJourneyStatus } from '../../presentation/StatusLabel';
 import { formatOtherDay } from '../../presentation/TimeDisplay';
 import type { Tone } from '../../theme/tones';
+import { createReplacementQuery } from './createReplacementQuery';
 import { describeArrival } from './describeArrival';
 
 const TONE_ICONS: Record<Tone, IconName> = {

@@ -1,7 +1,7 @@
-import { formatArrivalTime, isLastConnectionMissed } from '../../presentation/journeyText';
 import { findSkippedStop, getAlightingStop, type Journey } from '@departure-tracker/domain';
 
 import type { DisplayContext } from '../../presentation/DisplayContext';
+import { formatArrivalTime, isLastConnectionMissed } from '../../presentation/journeyText';
 import { getJourneyDisplay } from '../../presentation/RunDisplay';
 import { formatOtherDay } from '../../presentation/TimeDisplay';
 

@@ -2,8 +2,8 @@ import {
   DELAYED_THRESHOLD_MIN,
   type Leg,
   MINUTE_MS,
-  type TripRun,
   type StopTime,
+  type TripRun,
 } from '@departure-tracker/domain';
 
 import type { DisplayContext } from '../../presentation/DisplayContext';

@@ -32,14 +32,14 @@ export function useArrivalSubscription(journey: Journey): ArrivalSubscriptionCon
     useAppSelector((state) => state.arrivalSubscriptions),
     nowMs,
   );
-  const journeyReference = createJourneyReference(journey);
+  const schedArr = getAlightingStop(journey).schedArr ?? journey.arriveAt;
+  const journeyReference = { ...createJourneyReference(journey), schedArr };
   const subscription = subscriptions.find((candidate) =>
     shallowEqual(candidate.journeyReference, journeyReference),
   );
 
   function watchArrival(leadMin: number): void {
     const id = subscription?.id ?? createUuid(device);
-    const schedArr = getAlightingStop(journey).schedArr ?? journey.arriveAt;
     store.dispatch(
       saveSubscription({ subscription: { id, journeyReference, schedArr, leadMin }, nowMs }),
     );
