@@ -1,7 +1,8 @@
 import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import jest from 'eslint-plugin-jest';
 import reactHooks from 'eslint-plugin-react-hooks';
-import { defineConfig, globalIgnores } from 'eslint/config';
+import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -11,7 +12,13 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/build/', 'apps/mobile/{android,ios}/']),
   js.configs.recommended,
   {
-    rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' },
+    plugins: { 'import-sort': importSort },
+    rules: {
+      'import-sort/imports': ['error', { groups: [['^\\u0000'], ['^@?\\w'], ['^\\.']] }],
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+    },
   },
   {
     files: ['**/*.{js,cjs,mjs}'],

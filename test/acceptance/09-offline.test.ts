@@ -1,5 +1,5 @@
-import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { themes } from '../../apps/mobile/src/theme/themes';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { launchApp } from '../support/launchApp';
 import { findText, openTab } from '../support/ui';
 

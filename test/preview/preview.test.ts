@@ -1,10 +1,10 @@
-import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { chromium } from 'playwright-core';
 
 import { startTestServer } from '../../apps/server/test/support/startTestServer';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { waitUntil } from '../../apps/server/test/support/waitUntil';
 import { TRIPS } from '../support/timetable';
 

@@ -1,8 +1,8 @@
-import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { waitFor } from '@testing-library/react-native';
 
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { createCancellation, createDelay } from '../../apps/server/test/factories/createSnapshot';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { chooseStation } from '../support/flows';
 import { launchApp } from '../support/launchApp';
 import {

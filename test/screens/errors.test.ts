@@ -1,5 +1,5 @@
-import { waitUntil } from '../../apps/server/test/support/waitUntil';
 import { fakeComponents } from '../../apps/mobile/test/fakes/fakeComponents';
+import { waitUntil } from '../../apps/server/test/support/waitUntil';
 import { launchApp } from '../support/launchApp';
 import { findTestId, findText, openTab, pressControl } from '../support/ui';
 

@@ -1,8 +1,8 @@
-import { launchWithSearch } from '../support/launchWithSearch';
-import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { openSearchResult } from '../support/flows';
 import { launchApp } from '../support/launchApp';
+import { launchWithSearch } from '../support/launchWithSearch';
 import {
   findControl,
   findLabel,

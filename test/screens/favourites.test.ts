@@ -1,6 +1,5 @@
-import { toInstant } from '../../apps/server/test/support/torontoTime';
-import { AccessibilityInfo } from 'react-native';
 import { fireEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import {
@@ -8,6 +7,7 @@ import {
   createDelay,
   createSkippedStop,
 } from '../../apps/server/test/factories/createSnapshot';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { launchApp } from '../support/launchApp';
 import { THROUGH_TRIP } from '../support/timetable';
 import {

@@ -1,19 +1,19 @@
-import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
-import { failRequests } from '../support/requests';
-import { createDelay, createCancellation } from '../../apps/server/test/factories/createSnapshot';
+import { createCancellation, createDelay } from '../../apps/server/test/factories/createSnapshot';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { waitUntil } from '../../apps/server/test/support/waitUntil';
 import { openHubBoard } from '../support/flows';
 import { launchApp } from '../support/launchApp';
+import { failRequests } from '../support/requests';
 import {
+  findLabel,
+  findTestId,
   findText,
   getVisibleScreen,
   listRowLabels,
   openTab,
   pressBack,
   pressControl,
-  findTestId,
-  findLabel,
 } from '../support/ui';
 
 const ON_TIME_FEEDS = { tripUpdates: [createDelay({ tripId: '1001', delayMin: 0 })] };

@@ -1,10 +1,10 @@
-import { launchWithSearch } from '../support/launchWithSearch';
-import { toInstant, MONDAY } from '../../apps/server/test/support/torontoTime';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { createDelay } from '../../apps/server/test/factories/createSnapshot';
+import { MONDAY, toInstant } from '../../apps/server/test/support/torontoTime';
 import { openSearchResult } from '../support/flows';
 import { launchApp } from '../support/launchApp';
+import { launchWithSearch } from '../support/launchWithSearch';
 import {
   findControl,
   findLabel,

@@ -1,5 +1,4 @@
 import { skipOnboarding } from '../support/flows';
-
 import { launchApp } from '../support/launchApp';
 import { findControl, findLabel, findTestId, findText, openTab, pressControl } from '../support/ui';
 

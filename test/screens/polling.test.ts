@@ -1,8 +1,8 @@
 import { toInstant } from '../../apps/server/test/support/torontoTime';
-import { failRequests, interceptResponse } from '../support/requests';
 import { openHubBoard } from '../support/flows';
 import { launchApp } from '../support/launchApp';
 import { listPollIntervalsMs, triggerPolls } from '../support/pollTimers';
+import { failRequests, interceptResponse } from '../support/requests';
 import { findText, openTab, pressBack, pressControl } from '../support/ui';
 
 it('refreshes only the visible Hub Board, every 30 seconds', async () => {

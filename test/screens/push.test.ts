@@ -1,6 +1,6 @@
-import { MONDAY } from '../../apps/server/test/support/torontoTime';
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { createDelay } from '../../apps/server/test/factories/createSnapshot';
+import { MONDAY } from '../../apps/server/test/support/torontoTime';
 import { launchApp } from '../support/launchApp';
 import { THROUGH_TRIP } from '../support/timetable';
 import { findControl, findTestId, findText } from '../support/ui';

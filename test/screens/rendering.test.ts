@@ -1,6 +1,6 @@
-import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { fakeComponents } from '../../apps/mobile/test/fakes/fakeComponents';
 import { createAlert, createDelay } from '../../apps/server/test/factories/createSnapshot';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { openHubBoard, openTrip, searchTrips } from '../support/flows';
 import { launchApp } from '../support/launchApp';
 import { findTestId, findText, openTab } from '../support/ui';

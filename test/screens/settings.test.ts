@@ -1,7 +1,7 @@
-import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { themes } from '../../apps/mobile/src/theme/themes';
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { createDelay } from '../../apps/server/test/factories/createSnapshot';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { launchApp } from '../support/launchApp';
 import { findTestId, findText, pressBack, pressControl } from '../support/ui';
 

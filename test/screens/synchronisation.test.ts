@@ -1,12 +1,12 @@
-import { readStoredState } from '../../apps/mobile/src/store/storedState';
-import { skipOnboarding } from '../support/flows';
-import { failRequests, interceptResponse } from '../support/requests';
 import { waitFor } from '@testing-library/react-native';
 
+import { readStoredState } from '../../apps/mobile/src/store/storedState';
 import { createFavourite } from '../../apps/server/test/factories/createFavourite';
 import { createDelay } from '../../apps/server/test/factories/createSnapshot';
 import { waitUntil } from '../../apps/server/test/support/waitUntil';
+import { skipOnboarding } from '../support/flows';
 import { launchApp } from '../support/launchApp';
+import { failRequests, interceptResponse } from '../support/requests';
 import { findControl, findText, listRowLabels, openTab, pressControl } from '../support/ui';
 
 async function listInstallIds({ database }) {

@@ -1,22 +1,23 @@
-import { launchWithSearch } from '../support/launchWithSearch';
-import { toInstant, MONDAY } from '../../apps/server/test/support/torontoTime';
 import { waitFor } from '@testing-library/react-native';
+
 import {
   createAlert,
   createCancellation,
   createDelay,
   createSkippedStop,
 } from '../../apps/server/test/factories/createSnapshot';
-import { openFavouriteSetup, openTrip, openSearchResult } from '../support/flows';
+import { MONDAY, toInstant } from '../../apps/server/test/support/torontoTime';
+import { openFavouriteSetup, openSearchResult, openTrip } from '../support/flows';
 import { launchApp } from '../support/launchApp';
+import { launchWithSearch } from '../support/launchWithSearch';
 import {
+  findControl,
   findLabel,
   findText,
+  getVisibleScreen,
   listRowLabels,
   openTab,
   pressControl,
-  findControl,
-  getVisibleScreen,
 } from '../support/ui';
 
 const DELAYED_FEEDS = { tripUpdates: [createDelay({ tripId: '1000', delayMin: 8 })] };

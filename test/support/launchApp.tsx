@@ -1,9 +1,5 @@
-import { releaseMemory } from './releaseMemory';
-import { setLastSearch } from '../../apps/mobile/src/store/recentsSlice';
-import { renderNavigationMock } from './renderNavigationMock';
-import { Dimensions } from 'react-native';
-import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { configure, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createApp } from '../../apps/mobile/src/app/createApp';
 import { startNavigation } from '../../apps/mobile/src/native/navigation/startNavigation';
@@ -11,10 +7,14 @@ import { createStore } from '../../apps/mobile/src/store/createStore';
 import { saveFavourite } from '../../apps/mobile/src/store/favouritesSlice';
 import { completeOnboarding } from '../../apps/mobile/src/store/installationSlice';
 import { updatePrefs } from '../../apps/mobile/src/store/prefsSlice';
+import { setLastSearch } from '../../apps/mobile/src/store/recentsSlice';
 import { FakeDevice } from '../../apps/mobile/test/fakes/FakeDevice';
 import { startTestServer } from '../../apps/server/test/support/startTestServer';
+import { toInstant } from '../../apps/server/test/support/torontoTime';
 import { waitUntil } from '../../apps/server/test/support/waitUntil';
 import { triggerPolls } from './pollTimers';
+import { releaseMemory } from './releaseMemory';
+import { renderNavigationMock } from './renderNavigationMock';
 import { TRIPS } from './timetable';
 
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,5 +1,5 @@
-import { RefreshControl } from 'react-native';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { Navigation } from 'react-native-navigation';
 
 import { TABS_ID } from '../../apps/mobile/src/native/navigation/layouts';

@@ -1,10 +1,10 @@
 // Checks everything about the phone builds that needs neither Xcode nor the Android SDK.
+import xcode from '@bacons/xcode/json';
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import xcode from '@bacons/xcode/json';
 import plist from 'plist';
 
 const MAX_BYTECODE_BYTES = 6_000_000;

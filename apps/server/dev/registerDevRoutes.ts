@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { alertSchema, idSchema } from '@departure-tracker/domain';
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
 import { alertTextSchema } from '../src/feeds/alertTextSchema';

@@ -1,6 +1,5 @@
-import { hash } from 'node:crypto';
-
 import { addDays, type CalendarDate, DAY_MS, getLocalDate } from '@departure-tracker/domain';
+import { hash } from 'node:crypto';
 
 import type { Database } from '../src/database/Database';
 import { createScheduledArrival } from '../src/punctuality/createScheduledArrival';

@@ -2,7 +2,7 @@ import type { LiveResponse } from '@departure-tracker/domain';
 import type { z } from 'zod';
 
 import type { Device } from '../platform/Device';
-import { type ApiRequest, sendRequest, REQUEST_TIMEOUT_MS } from './sendRequest';
+import { type ApiRequest, REQUEST_TIMEOUT_MS, sendRequest } from './sendRequest';
 
 /** Validates the server's responses, and learns the server's time from them. */
 export class ApiClient {

@@ -1,4 +1,3 @@
-import { isLiveQuery } from '../queries/createQueryClient';
 import { ThemeProvider } from '@shopify/restyle';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createElement, type ReactNode, useSyncExternalStore } from 'react';
@@ -7,6 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { Box } from '../components/base/Box';
 import { NavigatorContext, VisibilityContext } from '../navigation/ScreenContext';
 import type { ScreenName, ScreenNavigator, ScreenPropsByName } from '../platform/Navigation';
+import { isLiveQuery } from '../queries/createQueryClient';
 import { themes } from '../theme/themes';
 import { AppContext } from './AppContext';
 import type { App } from './createApp';

@@ -1,10 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
-
 import type { Persister } from '@tanstack/react-query-persist-client';
-import { createQueryPersister } from '../queries/persistQueryCache';
+
 import { ApiClient } from '../api/ApiClient';
 import type { Device } from '../platform/Device';
 import { createQueryClient } from '../queries/createQueryClient';
+import { createQueryPersister } from '../queries/persistQueryCache';
 import { type AppStore, createStore } from '../store/createStore';
 
 /** The objects that all screens share. Each screen is a separate React root. */

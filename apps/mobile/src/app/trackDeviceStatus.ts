@@ -1,7 +1,7 @@
-import { isLiveQuery } from '../queries/createQueryClient';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import type { PermissionName, Unsubscribe } from '../platform/Device';
+import { isLiveQuery } from '../queries/createQueryClient';
 import { setPermission, updateRuntime } from '../store/runtimeSlice';
 import type { App } from './createApp';
 

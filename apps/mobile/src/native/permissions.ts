@@ -2,9 +2,9 @@ import { Platform } from 'react-native';
 import {
   check,
   checkNotifications,
-  type PermissionStatus as NativeStatus,
   openSettings,
   PERMISSIONS,
+  type PermissionStatus as NativeStatus,
   request,
   requestMultiple,
   requestNotifications,

@@ -1,4 +1,3 @@
-import { formatArrivalTime, formatJourneyCaveats, formatJourneyRoute } from './journeyText';
 import {
   type BoardRow,
   getAlightingStop,
@@ -13,6 +12,7 @@ import {
 import type { Network } from '../network/Network';
 import type { DisplayContext } from './DisplayContext';
 import { joinDetails, joinSpokenText } from './joinText';
+import { formatArrivalTime, formatJourneyCaveats, formatJourneyRoute } from './journeyText';
 import {
   getBoardRowStatus,
   getJourneyStatus,

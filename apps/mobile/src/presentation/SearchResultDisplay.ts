@@ -1,9 +1,9 @@
-import { formatArrivalTime, isLastConnectionMissed, formatJourneyCaveats } from './journeyText';
 import { getBoardingStop, type Journey, type Mode } from '@departure-tracker/domain';
 
 import type { DisplayContext } from './DisplayContext';
 import { joinDetails, joinSpokenText } from './joinText';
-import { getSearchResultStatus, type StatusLabel, isServiceRemoved } from './StatusLabel';
+import { formatArrivalTime, formatJourneyCaveats, isLastConnectionMissed } from './journeyText';
+import { getSearchResultStatus, isServiceRemoved, type StatusLabel } from './StatusLabel';
 import { formatOtherDay, getMinutesBetween, getTimeDisplay } from './TimeDisplay';
 
 interface SearchResultDisplay {

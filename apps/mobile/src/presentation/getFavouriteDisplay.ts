@@ -1,21 +1,21 @@
-import { formatRoute } from './journeyText';
 import {
+  addDays,
   DAY_MS,
   type Favourite,
   type FavouriteTrip,
   formatServiceTime,
+  getDayOfWeek,
   getLocalDate,
   type NextRun,
   parseServiceTime,
   SECOND_MS,
-  addDays,
-  getDayOfWeek,
 } from '@departure-tracker/domain';
 
 import type { DisplayContext } from './DisplayContext';
 import { formatDate } from './formatDate';
 import { formatDaysOfWeek } from './formatDaysOfWeek';
 import { joinDetails } from './joinText';
+import { formatRoute } from './journeyText';
 import { appendDetail, getJourneyDisplay, type RunDisplay } from './RunDisplay';
 import { createStatusLabel } from './StatusLabel';
 

@@ -1,5 +1,5 @@
 import { getRetryDelayMs } from '@departure-tracker/domain';
-import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { hasHttpStatus, isPermanentError } from '../api/ApiError';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@departure-tracker/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query, QueryClient } from '@tanstack/react-query';
-import { persistQueryClient, type Persister } from '@tanstack/react-query-persist-client';
+import { type Persister, persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage, Unsubscribe } from '../platform/Device';
 
@@ -11,7 +11,7 @@ export const MAX_CACHE_AGE_MS = 5 * DAY_MS;
 const CACHE_KEY = 'queryCache';
 
 /** Restored responses are not validated again. Change this when a response schema changes. */
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '1';
 
 function shouldDehydrateQuery({ meta, state }: Query): boolean {
   return meta?.isPersisted === true && Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS;

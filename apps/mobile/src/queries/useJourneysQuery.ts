@@ -1,7 +1,3 @@
-import { mergeLiveResponses } from './mergeLiveResponses';
-import { useIsOlderThan } from '../hooks/useIsOlderThan';
-import { useIsOnline } from '../hooks/useIsOnline';
-import { useEffect } from 'react';
 import {
   type JourneysResponse,
   journeysResponseSchema,
@@ -13,10 +9,14 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useApp } from '../app/AppContext';
+import { useIsOlderThan } from '../hooks/useIsOlderThan';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useIsScreenVisible } from '../navigation/ScreenContext';
 import type { TripSearch } from '../platform/Navigation';
+import { mergeLiveResponses } from './mergeLiveResponses';
 import { LIVE_REFETCH_OPTIONS } from './useLiveQuery';
 
 type Cursor = string | undefined;

@@ -1,5 +1,5 @@
 import { type LiveResponse, SECOND_MS } from '@departure-tracker/domain';
-import { skipToken, type UseQueryResult, type UseQueryOptions } from '@tanstack/react-query';
+import { skipToken, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import type { ApiRequest } from '../api/sendRequest';

@@ -1,8 +1,8 @@
 import {
+  type Favourite,
   type NextRun,
   type NextRunsResponse,
   nextRunsResponseSchema,
-  type Favourite,
 } from '@departure-tracker/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 

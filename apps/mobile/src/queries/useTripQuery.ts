@@ -3,7 +3,7 @@ import {
   type TripResponse,
   tripResponseSchema,
 } from '@departure-tracker/domain';
-import { type UseQueryResult, keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiRequest } from '../api/sendRequest';
 import { useLiveQuery } from './useLiveQuery';

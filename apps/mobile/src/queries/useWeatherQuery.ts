@@ -4,7 +4,7 @@ import {
   type Weather,
   weatherSchema,
 } from '@departure-tracker/domain';
-import { type UseQueryResult, keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApp } from '../app/AppContext';
 import { useScreenQuery } from './useScreenQuery';

@@ -1,8 +1,8 @@
 import {
   ARRIVAL_SUBSCRIPTION_TTL_MIN,
   type ArrivalSubscription,
-  MINUTE_MS,
   MAX_ARRIVAL_SUBSCRIPTION_COUNT,
+  MINUTE_MS,
 } from '@departure-tracker/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 

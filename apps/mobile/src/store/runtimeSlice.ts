@@ -1,9 +1,9 @@
-import { deleteFavourite } from './favouritesSlice';
-import { deleteUserData } from './deleteUserData';
 import type { Favourite } from '@departure-tracker/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PermissionName, PermissionStatus } from '../platform/Device';
+import { deleteUserData } from './deleteUserData';
+import { deleteFavourite } from './favouritesSlice';
 
 interface RuntimeState {
   isOnline: boolean;

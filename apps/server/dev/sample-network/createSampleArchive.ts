@@ -1,11 +1,10 @@
-import assert from 'node:assert';
-
 import {
   addDays,
   formatServiceTime,
   getLocalDate,
   parseServiceTime,
 } from '@departure-tracker/domain';
+import assert from 'node:assert';
 
 import { getItem } from '../../src/collections/getItem';
 import { DAY_COLUMNS } from '../../src/timetable/gtfs/readCalendars';

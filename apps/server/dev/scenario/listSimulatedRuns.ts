@@ -5,7 +5,7 @@ import type { Schedule, ScheduledRun, ServiceDay } from '../../src/timetable/Sch
 import { getCall, getLastCallIndex } from '../../src/timetable/scheduledCalls';
 import { getCyclicItem } from './getCyclicItem';
 import type { Injections } from './Injections';
-import { type RunBehaviour, type Scenario, SCENARIO } from './scenario';
+import { type RunBehaviour, SCENARIO, type Scenario } from './scenario';
 
 /** Covers the longest delay behind `nowMs` and the longest listing lead ahead of it. */
 const SIMULATION_WINDOW_MS = 6 * HOUR_MS;

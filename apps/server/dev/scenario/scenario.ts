@@ -26,12 +26,10 @@ const scenarioSchema = z.strictObject({
     hubChangeLeadMin: z.number(),
   }),
   alerts: z.array(
-    alertSchema
-      .pick({ id: true, header: true, body: true })
-      .extend({
-        severity: alertSchema.shape.severity.unwrap(),
-        subject: z.enum(['hub', 'lastRailLine', 'nextCancelledRun']),
-      }),
+    alertSchema.pick({ id: true, header: true, body: true }).extend({
+      severity: alertSchema.shape.severity.unwrap(),
+      subject: z.enum(['hub', 'lastRailLine', 'nextCancelledRun']),
+    }),
   ),
 });
 export type Scenario = z.infer<typeof scenarioSchema>;

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@departure-tracker/domain';
 
 import type { AlertSelector, AlertUpdate } from '../../src/feeds/FeedUpdate';
-import { type Scenario, SCENARIO } from './scenario';
+import { SCENARIO, type Scenario } from './scenario';
 import type { Simulation } from './Simulation';
 
 interface AlertSubject extends Partial<AlertSelector> {

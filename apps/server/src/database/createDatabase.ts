@@ -1,7 +1,6 @@
-import { Socket } from 'node:net';
-
 import { SECOND_MS } from '@departure-tracker/domain';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Socket } from 'node:net';
 import { Pool, TypeOverrides, types } from 'pg';
 
 import type { Database } from './Database';

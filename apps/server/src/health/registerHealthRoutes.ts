@@ -1,6 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { SECOND_MS } from '@departure-tracker/domain';
+import { setTimeout } from 'node:timers/promises';
 
 import type { Database } from '../database/Database';
 import type { FeedName } from '../feeds/FeedUpdate';

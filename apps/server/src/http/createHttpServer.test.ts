@@ -1,6 +1,5 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
-
 import { idSchema } from '@departure-tracker/domain';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
 
 import { createTestLogger } from '../../test/support/createTestLogger';

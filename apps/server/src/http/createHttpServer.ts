@@ -1,6 +1,3 @@
-import { maxHeaderSize } from 'node:http';
-import { constants as zlibConstants } from 'node:zlib';
-
 import { MINUTE_MS, SECOND_MS } from '@departure-tracker/domain';
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import helmet from '@fastify/helmet';
@@ -8,6 +5,8 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyBaseLogger, LogController } from 'fastify';
 import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { maxHeaderSize } from 'node:http';
+import { constants as zlibConstants } from 'node:zlib';
 import type { ZodType } from 'zod';
 
 import { describeIssues } from './describeIssues';

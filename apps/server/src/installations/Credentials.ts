@@ -1,6 +1,5 @@
-import { hash, timingSafeEqual } from 'node:crypto';
-
 import { INSTALL_SECRET_BYTE_COUNT } from '@departure-tracker/domain';
+import { hash, timingSafeEqual } from 'node:crypto';
 
 import { HttpError } from '../http/HttpError';
 

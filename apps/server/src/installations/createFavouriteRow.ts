@@ -1,7 +1,6 @@
-import { hash } from 'node:crypto';
-
 import type { Favourite } from '@departure-tracker/domain';
 import type { Insertable } from 'kysely';
+import { hash } from 'node:crypto';
 
 import type { InstallationTables } from './InstallationTables';
 

@@ -1,5 +1,5 @@
-import type { Database } from '../database/Database';
 import { acquireAdvisoryLock } from '../database/acquireAdvisoryLock';
+import type { Database } from '../database/Database';
 import { type Credentials, verifySecret } from './Credentials';
 import { findTombstone } from './tombstones';
 

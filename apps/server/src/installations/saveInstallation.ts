@@ -1,9 +1,8 @@
+import type { InstallationRequest } from '@departure-tracker/domain';
 import { hash } from 'node:crypto';
 
-import type { InstallationRequest } from '@departure-tracker/domain';
-
-import type { Database } from '../database/Database';
 import { acquireAdvisoryLock } from '../database/acquireAdvisoryLock';
+import type { Database } from '../database/Database';
 import type { Credentials } from './Credentials';
 import { lockInstallation } from './lockInstallation';
 import { replaceArrivalSubscriptions } from './replaceArrivalSubscriptions';

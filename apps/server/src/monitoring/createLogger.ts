@@ -1,5 +1,4 @@
 import { isNativeError } from 'node:util/types';
-
 import { type DestinationStream, type Logger, pino } from 'pino';
 
 import { describeError } from './describeError';

@@ -1,7 +1,7 @@
 import type { RealtimeSnapshot, RunPrediction } from '../realtime/RealtimeSnapshot';
-import { findRunByKey } from '../timetable/runMatching';
 import { resolveLiveCall } from '../runs/resolveLiveCall';
 import { type LiveRun, resolveLiveRun } from '../runs/resolveLiveRun';
+import { findRunByKey } from '../timetable/runMatching';
 import type { TransitState } from '../transit/TransitState';
 import { createScheduledArrival } from './createScheduledArrival';
 import type { ObservedArrival } from './PunctualityTables';

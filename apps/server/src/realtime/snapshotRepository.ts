@@ -1,13 +1,12 @@
+import { MINUTE_MS } from '@departure-tracker/domain';
 import { promisify } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
 import { gunzip, gzip } from 'node:zlib';
 
-import { MINUTE_MS } from '@departure-tracker/domain';
-
 import type { Database } from '../database/Database';
 import type { RealtimeSnapshot } from './RealtimeSnapshot';
 
-const SNAPSHOT_FORMAT_VERSION = 2;
+const SNAPSHOT_FORMAT_VERSION = 1;
 /** How far the clock of another server process can be ahead of this one's. */
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 

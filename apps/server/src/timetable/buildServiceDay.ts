@@ -1,7 +1,6 @@
-import { randomBytes } from 'node:crypto';
-
 import { type CalendarDate, SECOND_MS } from '@departure-tracker/domain';
 import type { LRUCache } from 'lru-cache';
+import { randomBytes } from 'node:crypto';
 
 import { getOrInsert } from '../collections/getOrInsert';
 import { groupBy } from '../collections/groupBy';

@@ -1,7 +1,6 @@
-import assert from 'node:assert';
-
 import type { Mode, Station } from '@departure-tracker/domain';
 import { getDistance } from 'geolib';
+import assert from 'node:assert';
 
 import { getItem } from '../collections/getItem';
 import type { GtfsStopTime } from './gtfs/StopTimeTable';

@@ -1,6 +1,5 @@
-import { readFile, stat } from 'node:fs/promises';
-
 import { MINUTE_MS } from '@departure-tracker/domain';
+import { readFile, stat } from 'node:fs/promises';
 
 import type { CacheValidators, TimetableDownload } from '../feeds/FeedSource';
 import { fetchBytes } from '../http/fetchBytes';

@@ -1,4 +1,3 @@
-import { listSectionChoices } from './listSectionChoices';
 import {
   type JourneyReference,
   LEAD_MIN,
@@ -16,6 +15,7 @@ import type { TimeRange } from '../time/TimeRange';
 import { buildLiveResponse } from '../transit/buildLiveResponse';
 import type { TransitState } from '../transit/TransitState';
 import { findVehiclePosition } from '../vehicles/findVehiclePosition';
+import { listSectionChoices } from './listSectionChoices';
 
 /** What remains of the widest alert window, so that a push opens on the alert that caused it. */
 function getAlertRange(journey: LiveJourney, nowMs: number): TimeRange {

@@ -85,14 +85,12 @@ it('refuses a response without features', () => {
 
 it('returns only valid observations whatever value replaces a field', () => {
   const observationsSchema = z.array(
-    weatherSchema
-      .omit({ fetchedAt: true })
-      .extend({
-        ...coordinatesSchema.shape,
-        gridPointId: idSchema,
-        observedAt: z.date(),
-        iconCode: weatherSchema.shape.iconCode.unwrap(),
-      }),
+    weatherSchema.omit({ fetchedAt: true }).extend({
+      ...coordinatesSchema.shape,
+      gridPointId: idSchema,
+      observedAt: z.date(),
+      iconCode: weatherSchema.shape.iconCode.unwrap(),
+    }),
   );
   const anyValue = fc.jsonValue({ stringUnit: 'binary', maxDepth: 2 });
   const anySky = fc.tuple(anyValue, anyValue).map(([text, icon]) => createSky(text, icon));

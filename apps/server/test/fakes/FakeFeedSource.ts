@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
-
 import { HOUR_MS } from '@departure-tracker/domain';
+import { createHash } from 'node:crypto';
 
 import { createFeedUpdate } from '../factories/createSnapshot';
 

@@ -1,6 +1,5 @@
-import { inspect } from 'node:util';
-
 import { MINUTE_MS } from '@departure-tracker/domain';
+import { inspect } from 'node:util';
 
 import { createEnvelope, METROLINX_PATHS } from '../factories/metrolinxResponses';
 import { API_KEY, useMetrolinxFeeds } from './useMetrolinxFeeds';

@@ -1,6 +1,5 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-
 import { INSTALL_SECRET_BYTE_COUNT } from '@departure-tracker/domain';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { createInstallationRequest } from '../factories/createInstallationRequest';
 import { requestJson } from '../support/requestJson';

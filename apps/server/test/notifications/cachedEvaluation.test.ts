@@ -10,9 +10,9 @@ import { advanceState } from '../factories/createSnapshot';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestLogger } from '../support/createTestLogger';
 import { FakeClock } from '../support/FakeClock';
+import { toInstant } from '../support/torontoTime';
 import { delayTrip, LINE_ALERT } from './commuteFeeds';
 import { COMMUTE_GTFS } from './commuteTimetable';
-import { toInstant } from '../support/torontoTime';
 import { generateSteps } from './generateSteps';
 import { NaiveEvaluator } from './NaiveEvaluator';
 

@@ -4,6 +4,7 @@ import { createFavourite } from '../factories/createFavourite';
 import { createGtfsArchive } from '../factories/createGtfsArchive';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 import { waitUntil } from '../support/waitUntil';
 import {
   assignPlatform,
@@ -14,7 +15,6 @@ import {
   NO_DISRUPTION,
 } from './commuteFeeds';
 import { COMMUTE_GTFS, createArrivalSubscription, selectTrip } from './commuteTimetable';
-import { toInstant } from '../support/torontoTime';
 import { pollAndDeliver } from './pollAndDeliver';
 
 let server;

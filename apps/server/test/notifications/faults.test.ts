@@ -4,9 +4,9 @@ import { createFavourite } from '../factories/createFavourite';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { listRows } from '../installations/listRows';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 import { cancelTrip, delayTrip, LISTED_CANCELLATION, NO_DISRUPTION } from './commuteFeeds';
 import { COMMUTE_GTFS } from './commuteTimetable';
-import { toInstant } from '../support/torontoTime';
 import { pollAndDeliver } from './pollAndDeliver';
 
 let server;

@@ -5,9 +5,9 @@ import { formatInstant } from '../../src/time/formatInstant';
 import { createFavourite } from '../factories/createFavourite';
 import { createInstallationRequest } from '../factories/createInstallationRequest';
 import { createCancellation, createDelay, createSkippedStop } from '../factories/createSnapshot';
+import { toInstant } from '../support/torontoTime';
 import { assignPlatform, LISTED_CANCELLATION, publishAlerts } from './commuteFeeds';
 import { selectTrip } from './commuteTimetable';
-import { toInstant } from '../support/torontoTime';
 
 const INSTALLATION_COUNT = 30;
 

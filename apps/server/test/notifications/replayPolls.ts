@@ -2,9 +2,9 @@ import { findFavouriteJourney } from '../../src/favourites/findFavouriteJourney'
 import { findReferencedJourney } from '../../src/journeys/findReferencedJourney';
 import { resolveLiveJourney } from '../../src/journeys/resolveLiveJourney';
 import { addSentEntries } from '../../src/notifications/deduplication';
+import { createRuleContext } from '../../src/notifications/RuleContext';
 import { listFavouriteNotifications } from '../../src/notifications/rules/listFavouriteNotifications';
 import { listSubscriptionNotifications } from '../../src/notifications/rules/listSubscriptionNotifications';
-import { createRuleContext } from '../../src/notifications/RuleContext';
 import { createEmptySnapshot } from '../../src/realtime/createEmptySnapshot';
 import { createFavourite } from '../factories/createFavourite';
 import { createSchedule, TEST_REGION } from '../factories/createSchedule';

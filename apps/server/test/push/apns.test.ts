@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '@departure-tracker/domain';
 import { generateKeyPairSync, verify } from 'node:crypto';
 import { constants } from 'node:http2';
-
-import { MINUTE_MS } from '@departure-tracker/domain';
 
 import { createApnsSender } from '../../src/push/apns/createApnsSender';
 import { sendApnsResponse, startApnsServer } from '../fakes/startApnsServer';

@@ -1,6 +1,5 @@
-import { generateKeyPairSync } from 'node:crypto';
-
 import { DAY_MS, MINUTE_MS } from '@departure-tracker/domain';
+import { generateKeyPairSync } from 'node:crypto';
 
 import { createFcmSender } from '../../src/push/fcm/createFcmSender';
 import { FakeClock } from '../support/FakeClock';

@@ -1,8 +1,8 @@
 import { MAX_ID_LENGTH } from '@departure-tracker/domain';
 
+import { sanitizeText } from '../../src/notifications/text/sanitizeText';
 import { buildApnsRequest } from '../../src/push/apns/buildApnsRequest';
 import { buildFcmPayload } from '../../src/push/fcm/buildFcmPayload';
-import { sanitizeText } from '../../src/notifications/text/sanitizeText';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../src/push/PushSender';
 import { createPushMessage, NOW } from './createPushMessage';
 

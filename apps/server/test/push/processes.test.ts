@@ -1,7 +1,6 @@
+import { SECOND_MS } from '@departure-tracker/domain';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-
-import { SECOND_MS } from '@departure-tracker/domain';
 
 import { startApnsServer } from '../fakes/startApnsServer';
 import { waitUntil } from '../support/waitUntil';

@@ -7,10 +7,10 @@ import { createGtfsArchive } from '../factories/createGtfsArchive';
 import { createInstallationClient } from '../installations/createInstallationClient';
 import { delayTrip } from '../notifications/commuteFeeds';
 import { COMMUTE_GTFS, createArrivalSubscription } from '../notifications/commuteTimetable';
-import { toInstant } from '../support/torontoTime';
 import { pollAndDeliver } from '../notifications/pollAndDeliver';
 import { createTestLogger } from '../support/createTestLogger';
 import { startTestServer } from '../support/startTestServer';
+import { toInstant } from '../support/torontoTime';
 
 let server;
 let phone;

@@ -1,6 +1,5 @@
-import { randomBytes } from 'node:crypto';
-
 import { type RawBuilder, sql } from 'kysely';
+import { randomBytes } from 'node:crypto';
 
 import { getDevDatabaseUrl } from '../../dev/getDevDatabaseUrl';
 import { createDatabase } from '../../src/database/createDatabase';

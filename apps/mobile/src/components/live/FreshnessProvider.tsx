@@ -1,14 +1,14 @@
-import { MAX_LIVE_AGE_MS } from '../../queries/useLiveQuery';
-import { useIsOlderThan } from '../../hooks/useIsOlderThan';
 import { ThemeProvider } from '@shopify/restyle';
 import { createContext, type ReactNode, useMemo } from 'react';
 
+import { useIsOlderThan } from '../../hooks/useIsOlderThan';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useToday } from '../../hooks/useToday';
 import { useNetwork } from '../../network/NetworkContext';
 import type { DisplayContext } from '../../presentation/DisplayContext';
 import type { Freshness } from '../../presentation/Freshness';
+import { MAX_LIVE_AGE_MS } from '../../queries/useLiveQuery';
 import { createGreyedTheme } from '../../theme/createGreyedTheme';
 import { useTheme } from '../../theme/useTheme';
 import type { LiveQuery } from './LiveQuery';

@@ -1,5 +1,5 @@
 import type { Alert } from '@departure-tracker/domain';
-import { type ReactNode, useState, memo } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import type { IconName } from '../../platform/IconName';
 import { MIN_TOUCH_SIZE } from '../../theme/sizes';

@@ -7,8 +7,8 @@ import {
 
 import historyIcon from '../../../assets/images/history.png';
 import settingsIcon from '../../../assets/images/settings.png';
-import starFilledIcon from '../../../assets/images/star-filled.png';
 import starIcon from '../../../assets/images/star.png';
+import starFilledIcon from '../../../assets/images/star-filled.png';
 import type { Monitoring } from '../../platform/Device';
 import type { ScreenNavigator, TabName, TopBarButton } from '../../platform/Navigation';
 import { createScreenLayout, getStackId, TABS_ID } from './layouts';

@@ -2,8 +2,8 @@ import type { ImageRequireSource } from 'react-native';
 import type { Layout } from 'react-native-navigation';
 
 import houseIcon from '../../../assets/images/house.png';
-import mapPinIcon from '../../../assets/images/map-pin.png';
 import mapIcon from '../../../assets/images/map.png';
+import mapPinIcon from '../../../assets/images/map-pin.png';
 import searchIcon from '../../../assets/images/search.png';
 import starIcon from '../../../assets/images/star.png';
 import { SCREEN_TITLES } from '../../app/screenTitles';

@@ -1,5 +1,3 @@
-import { formatRoute } from '../../presentation/journeyText';
-import { useToday } from '../../hooks/useToday';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Box } from '../../components/base/Box';
@@ -11,8 +9,10 @@ import { QueryFallback } from '../../components/live/QueryFallback';
 import { UpdateCaption } from '../../components/live/UpdateCaption';
 import { JourneyRow } from '../../components/transit/JourneyRow';
 import { UnpublishedTimetable } from '../../components/transit/UnpublishedTimetable';
+import { useToday } from '../../hooks/useToday';
 import { useNetwork } from '../../network/NetworkContext';
 import type { ScreenPropsByName } from '../../platform/Navigation';
+import { formatRoute } from '../../presentation/journeyText';
 import { useAlternativesQuery } from '../../queries/useAlternativesQuery';
 
 export function AlternativesScreen({ search }: ScreenPropsByName['Alternatives']): ReactNode {

@@ -1,4 +1,3 @@
-import { getPlatformDisplay } from '../../presentation/RunDisplay';
 import type { BoardKind, BoardQuery } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 
@@ -12,6 +11,7 @@ import { UpdateCaption } from '../../components/live/UpdateCaption';
 import { AlertList } from '../../components/transit/AlertList';
 import { BoardRowItem, getBoardRowKey } from '../../components/transit/BoardRowItem';
 import { useNetwork } from '../../network/NetworkContext';
+import { getPlatformDisplay } from '../../presentation/RunDisplay';
 import { useBoardQuery } from '../../queries/useBoardQuery';
 import { EmptyBoard } from './EmptyBoard';
 

@@ -1,10 +1,10 @@
-import { useHomeStation } from '../../network/useHomeStation';
 import type { BoardKind, BoardQuery } from '@departure-tracker/domain';
 import { type ReactNode, useState } from 'react';
 
 import { FilterChips } from '../../components/base/FilterChips';
 import { useScreenTitle } from '../../navigation/useScreenTitle';
 import { useNetwork } from '../../network/NetworkContext';
+import { useHomeStation } from '../../network/useHomeStation';
 import { HUB_WINDOW_MIN } from '../../queries/useBoardQuery';
 import { Board } from './Board';
 

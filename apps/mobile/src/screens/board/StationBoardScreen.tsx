@@ -1,9 +1,9 @@
-import { useNavigator } from '../../navigation/ScreenContext';
-import { ScrollContent } from '../../components/base/ScrollContent';
-import { EmptyState } from '../../components/base/EmptyState';
 import { type ReactNode, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { EmptyState } from '../../components/base/EmptyState';
+import { ScrollContent } from '../../components/base/ScrollContent';
+import { useNavigator } from '../../navigation/ScreenContext';
 import { useScreenTitle } from '../../navigation/useScreenTitle';
 import { useTopBarButton } from '../../navigation/useTopBarButton';
 import { useNetwork } from '../../network/NetworkContext';

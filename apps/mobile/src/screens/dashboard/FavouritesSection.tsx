@@ -1,4 +1,3 @@
-import { useNowMs } from '../../hooks/useNowMs';
 import type { Favourite, NextRun, NextRunsResponse } from '@departure-tracker/domain';
 import { memo, type ReactNode } from 'react';
 
@@ -6,6 +5,7 @@ import { LinkRow } from '../../components/base/LinkRow';
 import { Section } from '../../components/base/Section';
 import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import { RunRow } from '../../components/transit/RunRow';
+import { useNowMs } from '../../hooks/useNowMs';
 import { useNavigator } from '../../navigation/ScreenContext';
 import { useOpenJourney } from '../../navigation/useOpenJourney';
 import { getFavouriteDisplay } from '../../presentation/getFavouriteDisplay';

@@ -1,4 +1,3 @@
-import { formatJourneyRoute, formatArrivalTime } from '../../presentation/journeyText';
 import type { Journey } from '@departure-tracker/domain';
 import { memo, type ReactNode } from 'react';
 
@@ -11,6 +10,7 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useOpenJourney } from '../../navigation/useOpenJourney';
 import { formatShift, isRunningToday } from '../../presentation/getFavouriteDisplay';
 import { joinDetails } from '../../presentation/joinText';
+import { formatArrivalTime, formatJourneyRoute } from '../../presentation/journeyText';
 import { getJourneyDisplay } from '../../presentation/RunDisplay';
 import { isServiceRemoved } from '../../presentation/StatusLabel';
 import { MAX_DISPLAY_TEXT_SCALE } from '../../theme/sizes';

@@ -1,4 +1,3 @@
-import { useHomeStation } from '../../network/useHomeStation';
 import { MAX_WEATHER_AGE_MIN, MINUTE_MS, type Weather } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 
@@ -7,6 +6,7 @@ import { Row } from '../../components/base/Row';
 import { Text } from '../../components/base/Text';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useNetwork } from '../../network/NetworkContext';
+import { useHomeStation } from '../../network/useHomeStation';
 import type { IconName } from '../../platform/IconName';
 import { formatTemperature } from '../../presentation/units';
 import { usePositionQuery } from '../../queries/usePositionQuery';

@@ -1,4 +1,3 @@
-import { formatArrivalTime, isLastConnectionMissed } from '../../presentation/journeyText';
 import {
   findSkippedStop,
   formatClockTime,
@@ -10,6 +9,7 @@ import {
 
 import type { DisplayContext } from '../../presentation/DisplayContext';
 import { formatCountdown } from '../../presentation/formatCountdown';
+import { formatArrivalTime, isLastConnectionMissed } from '../../presentation/journeyText';
 import { getJourneyStatus } from '../../presentation/StatusLabel';
 import { formatOtherDay, getTimeDisplay } from '../../presentation/TimeDisplay';
 import type { MatchedRun } from './findLeadingRun';

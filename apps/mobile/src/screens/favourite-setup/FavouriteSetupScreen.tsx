@@ -1,15 +1,15 @@
-import { deleteFavourite } from '../../store/favouritesSlice';
-import { useDispatch } from 'react-redux';
-import { AnnouncedText } from '../../components/base/AnnouncedText';
-import { TripFallback } from '../../components/transit/TripFallback';
 import type { ReactNode } from 'react';
+import { useDispatch } from 'react-redux';
 
+import { AnnouncedText } from '../../components/base/AnnouncedText';
 import { Button } from '../../components/base/Button';
 import { ScreenFooter } from '../../components/base/ScreenFooter';
 import { ScrollContent } from '../../components/base/ScrollContent';
 import { PunctualityNote } from '../../components/transit/PunctualityNote';
+import { TripFallback } from '../../components/transit/TripFallback';
 import { useNavigator } from '../../navigation/ScreenContext';
 import type { ScreenPropsByName } from '../../platform/Navigation';
+import { deleteFavourite } from '../../store/favouritesSlice';
 import { OptionFields } from './OptionFields';
 import { StopFields } from './StopFields';
 import { useFavouriteForm } from './useFavouriteForm';

@@ -4,9 +4,9 @@ import {
   type Favourite,
   type FavouriteTrip,
   formatTripPattern,
+  isDuplicateFavourite,
   type JourneyReference,
   type TripResponse,
-  isDuplicateFavourite,
 } from '@departure-tracker/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';

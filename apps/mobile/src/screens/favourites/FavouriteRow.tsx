@@ -1,11 +1,11 @@
-import { deleteFavourite } from '../../store/favouritesSlice';
-import { useDispatch } from 'react-redux';
 import type { Favourite, NextRun } from '@departure-tracker/domain';
 import { memo, type ReactNode } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import { useNavigator } from '../../navigation/ScreenContext';
 import { getFavouriteDisplay, isNextDayPublished } from '../../presentation/getFavouriteDisplay';
+import { deleteFavourite } from '../../store/favouritesSlice';
 import { DeletableRunRow } from './DeletableRunRow';
 import { ReplacementOffer } from './ReplacementOffer';
 

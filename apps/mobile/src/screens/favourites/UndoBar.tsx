@@ -1,15 +1,15 @@
-import { updateRuntime } from '../../store/runtimeSlice';
-import { AnnouncedText } from '../../components/base/AnnouncedText';
 import type { Favourite } from '@departure-tracker/domain';
 import type { ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { AnnouncedText } from '../../components/base/AnnouncedText';
 import { Button } from '../../components/base/Button';
 import { IconButton } from '../../components/base/IconButton';
 import { Row } from '../../components/base/Row';
 import { ScreenFooter } from '../../components/base/ScreenFooter';
 import { formatSavedTime } from '../../presentation/getFavouriteDisplay';
 import { findSaveError, saveFavourite } from '../../store/favouritesSlice';
+import { updateRuntime } from '../../store/runtimeSlice';
 import { useAppSelector } from '../../store/useAppSelector';
 
 /** Has no timeout, so that a rider who uses a screen reader can reach it. */

@@ -1,11 +1,10 @@
-import { formatRoute } from '../../presentation/journeyText';
 import {
   type ArrivalSubscription,
   formatClockTime,
   getAlightingStop,
   type Journey,
 } from '@departure-tracker/domain';
-import { type ReactNode, useEffect, memo, useCallback } from 'react';
+import { memo, type ReactNode, useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { Box } from '../../components/base/Box';
@@ -18,6 +17,7 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useOpenJourney } from '../../navigation/useOpenJourney';
 import { useNetwork } from '../../network/NetworkContext';
 import { joinDetails } from '../../presentation/joinText';
+import { formatRoute } from '../../presentation/journeyText';
 import { appendDetail, getJourneyDisplay } from '../../presentation/RunDisplay';
 import { formatOtherDay } from '../../presentation/TimeDisplay';
 import { useTripQuery } from '../../queries/useTripQuery';

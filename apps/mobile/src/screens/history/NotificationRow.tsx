@@ -5,7 +5,7 @@ import {
   type NotificationKind,
   type NotificationLog,
 } from '@departure-tracker/domain';
-import { type ReactNode, memo } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useApp } from '../../app/AppContext';
 import { Box } from '../../components/base/Box';

@@ -1,4 +1,3 @@
-import { useMapCentre } from './useMapCentre';
 import type { Coordinates, VehiclePosition } from '@departure-tracker/domain';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { IconButton } from '../../components/base/IconButton';
 import { ScrollContent } from '../../components/base/ScrollContent';
 import { useNetwork } from '../../network/NetworkContext';
 import { createStationFeatures, createVehicleFeatures, getRunKey } from './mapFeatures';
+import { useMapCentre } from './useMapCentre';
 import { VehicleRow } from './VehicleRow';
 
 interface MapPanelProps {

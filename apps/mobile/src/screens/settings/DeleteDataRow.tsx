@@ -1,4 +1,3 @@
-import { deleteLocalData } from './deleteLocalData';
 import type { ReactNode } from 'react';
 
 import { useApp } from '../../app/AppContext';
@@ -6,6 +5,7 @@ import { Box } from '../../components/base/Box';
 import { ListRow } from '../../components/base/ListRow';
 import { Text } from '../../components/base/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { deleteLocalData } from './deleteLocalData';
 
 export function DeleteDataRow(): ReactNode {
   const app = useApp();

@@ -6,8 +6,8 @@ import { LoadingRows } from '../../components/base/LoadingRows';
 import { ScrollContent } from '../../components/base/ScrollContent';
 import { Section } from '../../components/base/Section';
 import { usePermission } from '../../hooks/usePermission';
-import { useNetwork } from '../../network/NetworkContext';
 import { listNearest } from '../../network/nearbyItems';
+import { useNetwork } from '../../network/NetworkContext';
 import { usePositionQuery } from '../../queries/usePositionQuery';
 import { StationRow } from './StationRow';
 

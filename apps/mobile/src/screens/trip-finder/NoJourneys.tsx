@@ -1,10 +1,10 @@
-import { formatRoute } from '../../presentation/journeyText';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../components/base/EmptyState';
 import { useNavigator } from '../../navigation/ScreenContext';
 import { useNetwork } from '../../network/NetworkContext';
 import type { TripSearch } from '../../platform/Navigation';
+import { formatRoute } from '../../presentation/journeyText';
 
 export function NoJourneys({ search }: { search: TripSearch }): ReactNode {
   const navigator = useNavigator();

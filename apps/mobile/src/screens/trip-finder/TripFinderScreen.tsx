@@ -1,5 +1,3 @@
-import { useNetwork } from '../../network/NetworkContext';
-import { useToday } from '../../hooks/useToday';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../components/base/Button';
@@ -12,7 +10,9 @@ import { UpdateCaption } from '../../components/live/UpdateCaption';
 import { JourneyRow } from '../../components/transit/JourneyRow';
 import { UnpublishedTimetable } from '../../components/transit/UnpublishedTimetable';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useToday } from '../../hooks/useToday';
 import { useNavigator } from '../../navigation/ScreenContext';
+import { useNetwork } from '../../network/NetworkContext';
 import type { ScreenPropsByName } from '../../platform/Navigation';
 import { useJourneysQuery } from '../../queries/useJourneysQuery';
 import { createAlternativesQuery } from './createAlternativesQuery';

@@ -1,6 +1,6 @@
 import { cancelTrip, delayTrip, publishAlerts } from '../../../test/notifications/commuteFeeds';
-import { toInstant } from '../../../test/support/torontoTime';
 import { replayDisruptions } from '../../../test/notifications/replayPolls';
+import { toInstant } from '../../../test/support/torontoTime';
 
 it('combines disruptions that are found together into one push', async () => {
   const polls = {

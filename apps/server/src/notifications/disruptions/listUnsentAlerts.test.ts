@@ -5,8 +5,8 @@ import {
   publishAlerts,
 } from '../../../test/notifications/commuteFeeds';
 import { selectTrip } from '../../../test/notifications/commuteTimetable';
-import { toInstant } from '../../../test/support/torontoTime';
 import { replayDisruptions } from '../../../test/notifications/replayPolls';
+import { toInstant } from '../../../test/support/torontoTime';
 
 it('pushes a warning once', async () => {
   const polls = { '07:40': LINE_ALERT, '07:41': LINE_ALERT };

@@ -3,10 +3,10 @@ import { ACCESS_TIME_MIN, LEAD_MIN } from '@departure-tracker/domain';
 import { resolveLiveJourney } from '../../journeys/resolveLiveJourney';
 import type { ScheduledJourney } from '../../journeys/ScheduledJourney';
 import type { RealtimeSnapshot } from '../../realtime/RealtimeSnapshot';
-import { isRiding } from '../rules/isRiding';
-import { listFavouriteNotifications } from '../rules/listFavouriteNotifications';
 import type { Rider } from '../Recipient';
 import type { RuleContext } from '../RuleContext';
+import { isRiding } from '../rules/isRiding';
+import { listFavouriteNotifications } from '../rules/listFavouriteNotifications';
 
 /** Selects those riders of a run whose `leadMin` is in an inclusive range. */
 export interface RiderSelection {

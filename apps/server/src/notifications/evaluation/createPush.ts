@@ -1,6 +1,5 @@
-import { hash } from 'node:crypto';
-
 import { createJourneyReference, MINUTE_MS } from '@departure-tracker/domain';
+import { hash } from 'node:crypto';
 
 import { buildJourney } from '../../journeys/buildJourney';
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';

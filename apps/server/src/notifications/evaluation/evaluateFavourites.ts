@@ -1,8 +1,8 @@
 import type { Database } from '../../database/Database';
 import { resolveLiveJourney } from '../../journeys/resolveLiveJourney';
 import { addSentEntries } from '../deduplication';
-import { listFavouriteNotifications } from '../rules/listFavouriteNotifications';
 import type { RuleContext } from '../RuleContext';
+import { listFavouriteNotifications } from '../rules/listFavouriteNotifications';
 import type { AddressedNotification } from './createPush';
 import type { RiderSelection } from './FavouriteRun';
 import { listRiders, type RiderGroup } from './listRiders';

@@ -1,5 +1,5 @@
-import type { Database } from '../../database/Database';
 import { acquireAdvisoryLock } from '../../database/acquireAdvisoryLock';
+import type { Database } from '../../database/Database';
 
 /**
  * Runs a transaction that reads the notification log and adds to it. The lock serialises these,

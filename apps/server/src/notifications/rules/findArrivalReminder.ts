@@ -1,12 +1,12 @@
 import { formatClockTime, MINUTE_MS } from '@departure-tracker/domain';
 
 import { isUsable, type LiveJourney, resolveLiveJourney } from '../../journeys/resolveLiveJourney';
-import { formatTripName } from '../text/journeyNames';
 import { wasSent } from '../deduplication';
 import type { DueNotification } from '../DueNotification';
-import { getDestinationCall } from './getDestinationCall';
 import type { Subscriber } from '../Recipient';
 import type { RuleContext } from '../RuleContext';
+import { formatTripName } from '../text/journeyNames';
+import { getDestinationCall } from './getDestinationCall';
 
 const KIND = 'arrivalReminder';
 

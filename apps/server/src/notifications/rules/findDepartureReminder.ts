@@ -2,12 +2,12 @@ import { MINUTE_MS } from '@departure-tracker/domain';
 
 import { getLeaveAtMs } from '../../favourites/getLeaveAtMs';
 import { type LiveJourney, resolveLiveJourney } from '../../journeys/resolveLiveJourney';
-import { findPredictedDelayMin } from '../disruptions/findDelay';
-import { formatTripName } from '../text/journeyNames';
 import { wasSent } from '../deduplication';
+import { findPredictedDelayMin } from '../disruptions/findDelay';
 import type { DueNotification } from '../DueNotification';
 import type { Rider } from '../Recipient';
 import type { RuleContext } from '../RuleContext';
+import { formatTripName } from '../text/journeyNames';
 
 const KIND = 'departureReminder';
 /** Any later, "Leave now" would send the rider to a trip that they cannot catch. */

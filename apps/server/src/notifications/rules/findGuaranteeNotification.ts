@@ -1,13 +1,13 @@
 import { addDays, DAY_MS, type Guarantee } from '@departure-tracker/domain';
 
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
-import { getServiceDate } from '../getServiceDate';
-import { formatTripName } from '../text/journeyNames';
 import { wasSent } from '../deduplication';
 import type { DueNotification } from '../DueNotification';
-import { getDestinationCall } from './getDestinationCall';
+import { getServiceDate } from '../getServiceDate';
 import type { Rider } from '../Recipient';
 import type { RuleContext } from '../RuleContext';
+import { formatTripName } from '../text/journeyNames';
+import { getDestinationCall } from './getDestinationCall';
 
 const KIND = 'guarantee';
 /** A `CalendarDate` parses as midnight in UTC. */

@@ -1,9 +1,9 @@
 import { type LiveJourney, resolveLiveJourney } from '../../journeys/resolveLiveJourney';
-import { formatTripName } from '../text/journeyNames';
 import { wasSent } from '../deduplication';
 import type { DueNotification } from '../DueNotification';
 import type { Rider } from '../Recipient';
 import type { RuleContext } from '../RuleContext';
+import { formatTripName } from '../text/journeyNames';
 
 const KIND = 'platformChange';
 

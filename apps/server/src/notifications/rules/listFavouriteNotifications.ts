@@ -1,13 +1,13 @@
 import type { LiveJourney } from '../../journeys/resolveLiveJourney';
 import { findDisruptionNotification } from '../disruptions/findDisruptionNotification';
-import { hasAlertWindowOpened, isInAlertWindow } from './alertWindow';
 import type { DueNotification } from '../DueNotification';
+import type { Rider } from '../Recipient';
+import type { RuleContext } from '../RuleContext';
+import { hasAlertWindowOpened, isInAlertWindow } from './alertWindow';
 import { findDepartureReminder } from './findDepartureReminder';
 import { findGuaranteeNotification } from './findGuaranteeNotification';
 import { findPlatformNotification } from './findPlatformNotification';
 import { isRiding } from './isRiding';
-import type { Rider } from '../Recipient';
-import type { RuleContext } from '../RuleContext';
 
 /** Lists the pushes that are due now for one run of a favourite. */
 export function listFavouriteNotifications(

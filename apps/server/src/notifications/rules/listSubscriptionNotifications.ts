@@ -2,12 +2,12 @@ import { ARRIVAL_SUBSCRIPTION_TTL_MIN, MINUTE_MS } from '@departure-tracker/doma
 
 import { type LiveJourney, resolveLiveJourney } from '../../journeys/resolveLiveJourney';
 import { findDisruptionNotification } from '../disruptions/findDisruptionNotification';
-import { hasAlertWindowOpened } from './alertWindow';
 import type { DueNotification } from '../DueNotification';
-import { findArrivalReminder } from './findArrivalReminder';
-import { getDestinationCall } from './getDestinationCall';
 import type { Subscriber } from '../Recipient';
 import type { RuleContext } from '../RuleContext';
+import { hasAlertWindowOpened } from './alertWindow';
+import { findArrivalReminder } from './findArrivalReminder';
+import { getDestinationCall } from './getDestinationCall';
 
 function isArrivalPending(lastKnownJourney: LiveJourney, nowMs: number): boolean {
   const { scheduledJourney, progress } = lastKnownJourney;

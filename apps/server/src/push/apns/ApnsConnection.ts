@@ -1,6 +1,5 @@
-import { type ClientHttp2Session, connect, type OutgoingHttpHeaders } from 'node:http2';
-
 import { MINUTE_MS } from '@departure-tracker/domain';
+import { type ClientHttp2Session, connect, type OutgoingHttpHeaders } from 'node:http2';
 
 export interface ApnsRequest {
   headers: OutgoingHttpHeaders;

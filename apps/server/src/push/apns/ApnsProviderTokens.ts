@@ -1,6 +1,5 @@
-import { type KeyObject, sign } from 'node:crypto';
-
 import { MINUTE_MS, SECOND_MS } from '@departure-tracker/domain';
+import { type KeyObject, sign } from 'node:crypto';
 
 import type { Clock } from '../../time/Clock';
 import { parsePrivateKey } from '../parsePrivateKey';

@@ -1,5 +1,4 @@
 import { crc32, createInflateRaw } from 'node:zlib';
-
 import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
 
 import { describeError } from '../../monitoring/describeError';

@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-
 import { parse, type ParseResult } from 'papaparse';
 
 import { createLineError } from './GtfsError';

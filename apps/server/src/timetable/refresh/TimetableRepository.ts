@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import { type CalendarDate, HOUR_MS } from '@departure-tracker/domain';
 import { sql } from 'kysely';
+import { createHash } from 'node:crypto';
 
 import type { Database } from '../../database/Database';
 import type { TimetableRecord } from '../TimetableTables';
