@@ -1,6 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@departure-tracker/domain';
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyBaseLogger, LogController } from 'fastify';
@@ -19,10 +18,18 @@ const MAX_BODY_BYTES = 64 * 1024;
 /** An open app sends about 10 requests a minute, and a carrier puts many behind one address. */
 const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
 
-/** Level 2 gives a board a tenth more bytes than the default levels, in half the CPU time. */
+const DEFAULT_HEADERS = {
+  // A cached live response would corrupt the app's clock offset. A route can override this.
+  'cache-control': 'no-store',
+  // A browser must never run or embed a response, which can hold a feed's text.
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+/** Responses repeat the same keys, so low levels compress them well at a fraction of the cost. */
 const COMPRESSION_OPTIONS: FastifyCompressOptions = {
   encodings: ['br', 'gzip'],
-  brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },
+  brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
   zlibOptions: { level: 2 },
   // Up to this size, compression takes under a millisecond, and a stream only adds to its cost.
   syncThreshold: 128 * 1024,
@@ -62,8 +69,7 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
   server.setSerializerCompiler(() => JSON.stringify);
   server.setErrorHandler(handleError);
   server.addHook('onRequest', (_request, reply, done) => {
-    // A cached live response would corrupt the app's clock offset. A route can override this.
-    reply.header('cache-control', 'no-store');
+    reply.headers(DEFAULT_HEADERS);
     done();
   });
   server.addHook('onResponse', (request, reply, done) => {
@@ -75,9 +81,6 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     done();
   });
 
-  await server.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
-  });
   await server.register(rateLimit, { max: rateLimitPerMinute, timeWindow: MINUTE_MS });
   await server.register(compress, COMPRESSION_OPTIONS);
   await server.register(swagger, {
