@@ -21,7 +21,7 @@ import { buildNextRun } from './buildNextRun';
 const TRIP = { id: '1000', lineId: 'LW', stops: 'OA 08:00, UN 08:30' };
 const CANCELLATION = createCancellation({ tripId: '1000' });
 
-function createDelayOf(delayMin) {
+function createFavouriteDelay(delayMin) {
   return createDelay({ tripId: '1000', delayMin });
 }
 
@@ -40,8 +40,8 @@ describe('journey', () => {
   it.each([
     ['an on-time', '08:29:59', MONDAY, []],
     ['an on-time', '08:30', TUESDAY, []],
-    ['a late', '08:39:59', MONDAY, [createDelayOf(10)]],
-    ['a late', '08:40', TUESDAY, [createDelayOf(10)]],
+    ['a late', '08:39:59', MONDAY, [createFavouriteDelay(10)]],
+    ['a late', '08:40', TUESDAY, [createFavouriteDelay(10)]],
     ['a cancelled', '08:29:59', MONDAY, [CANCELLATION]],
     ['a cancelled', '08:30', TUESDAY, [CANCELLATION]],
   ])('with %s run, at %s is that of %s', async (_run, clockTime, serviceDate, tripUpdates) => {
@@ -129,7 +129,7 @@ describe('leave times for an 08:00 train and an accessTimeMin of 15', () => {
     ['10 minutes late', 10, toInstant('07:44'), toInstant('07:54')],
     ['2 minutes early', -2, toInstant('07:42'), null],
   ])('when it is %s', async (_description, delayMin, leaveAt, delayedLeaveAt) => {
-    const nextRun = await getNextRun({ tripUpdates: [createDelayOf(delayMin)] });
+    const nextRun = await getNextRun({ tripUpdates: [createFavouriteDelay(delayMin)] });
 
     expect(nextRun).toMatchObject({ leaveAt, delayedLeaveAt });
   });
@@ -137,9 +137,11 @@ describe('leave times for an 08:00 train and an accessTimeMin of 15', () => {
 
 it('keeps leaveAt at 07:44 for a train that is 10 minutes late at 07:40 and on time at 07:55', async () => {
   const schedule = await createSchedule({ trips: [TRIP] });
-  const lateState = createState(schedule, toInstant('07:40'), { tripUpdates: [createDelayOf(10)] });
+  const lateState = createState(schedule, toInstant('07:40'), {
+    tripUpdates: [createFavouriteDelay(10)],
+  });
   const onTimeState = advanceState(lateState, toInstant('07:55'), {
-    tripUpdates: [createDelayOf(0)],
+    tripUpdates: [createFavouriteDelay(0)],
   });
 
   const nextRuns = [lateState, onTimeState].map((state) => buildNextRun(createFavourite(), state));
@@ -169,7 +171,7 @@ describe('alternativeJourney', () => {
     ['is cancelled', CANCELLATION],
     ['skips the origin', createSkippedStop({ tripId: '1000', stopId: 'OA' })],
     ['skips the destination', createSkippedStop({ tripId: '1000', stopId: 'UN' })],
-    ['is 15 minutes late', createDelayOf(15)],
+    ['is 15 minutes late', createFavouriteDelay(15)],
   ])('is the later departure that arrives first when the run %s', async (_cause, tripUpdate) => {
     const nextRun = await getNextRun({ trips, tripUpdates: [tripUpdate] });
 
@@ -180,10 +182,10 @@ describe('alternativeJourney', () => {
   });
 
   it.each([
-    ['is 14 minutes late', '07:00', [createDelayOf(14)]],
-    ['is 30 minutes late and nothing arrives sooner', '08:00', [createDelayOf(30)]],
+    ['is 14 minutes late', '07:00', [createFavouriteDelay(14)]],
+    ['is 30 minutes late and nothing arrives sooner', '08:00', [createFavouriteDelay(30)]],
     ['can just be caught', '07:44', []],
-    ['can be caught if its delay holds', '07:50', [createDelayOf(6)]],
+    ['can be caught if its delay holds', '07:50', [createFavouriteDelay(6)]],
     ['has departed', '08:00', []],
   ])('is null when the run %s', async (_description, clockTime, tripUpdates) => {
     const nextRun = await getNextRun({ trips, now: toInstant(clockTime), tripUpdates });
@@ -221,7 +223,7 @@ describe('alternativeJourney', () => {
         { lineId: 'LW', tripNumber: '1000' },
         { lineId: 'LE', tripNumber: '9000' },
       ],
-      tripUpdates: [createDelayOf(8)],
+      tripUpdates: [createFavouriteDelay(8)],
     });
 
     expect(formatTripNumbers(nextRun.alternativeJourney)).toBe('1000+9002');

@@ -7,7 +7,7 @@ import {
 import { buildLiveResponse } from '../transit/buildLiveResponse';
 import type { TransitState } from '../transit/TransitState';
 import { buildJourney } from './buildJourney';
-import { dominates } from './dominates';
+import { dominatesJourney } from './dominatesJourney';
 import { ALTERNATIVES_WINDOW_MS, compareByArrival, listUsableJourneys } from './listUsableJourneys';
 import { resolveJourneyQuery } from './resolveJourneyQuery';
 import type { LiveJourney } from './resolveLiveJourney';
@@ -27,7 +27,10 @@ function listAlternatives(
       !legs[0].boarding.hasDeparted && arrivalMs <= readyAtMs + ALTERNATIVES_WINDOW_MS,
   );
   const journeysByDeparture = journeysInWindow
-    .filter((journey) => !journeysInWindow.some((otherJourney) => dominates(otherJourney, journey)))
+    .filter(
+      (journey) =>
+        !journeysInWindow.some((otherJourney) => dominatesJourney(otherJourney, journey)),
+    )
     .sort((first, second) => first.departureMs - second.departureMs);
   return modeSchema.options
     .flatMap((mode) =>

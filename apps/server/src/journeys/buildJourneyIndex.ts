@@ -3,7 +3,7 @@ import { HOUR_MS } from '@departure-tracker/domain';
 import { sliceByTime } from '../time/sliceByTime';
 import type { TimeRange } from '../time/TimeRange';
 import type { Schedule } from '../timetable/Schedule';
-import { dominates } from './dominates';
+import { dominatesJourney } from './dominatesJourney';
 import { listScheduledJourneys } from './listScheduledJourneys';
 import type { ScheduledJourney, StationPair } from './ScheduledJourney';
 
@@ -30,7 +30,7 @@ function listDominators(
 ): ScheduledJourney[] {
   const range = { fromMs: journey.departureMs, toMs: journey.arrivalMs };
   const candidates = sliceByTime(journeysByDeparture, range, ({ departureMs }) => departureMs);
-  return candidates.filter((candidate) => dominates(candidate, journey));
+  return candidates.filter((candidate) => dominatesJourney(candidate, journey));
 }
 
 /** Lists, in order, the journeys whose value of `orderBy` is within a range. */

@@ -65,7 +65,7 @@ export function buildSchedule(timetables: readonly Timetable[]): Schedule {
     sizeCalculation: (calls) => calls.length + 1,
   });
 
-  function findServiceDayAt(epochDay: number): ServiceDay | undefined {
+  function findServiceDayByEpochDay(epochDay: number): ServiceDay | undefined {
     const cachedServiceDay = serviceDayCache.get(epochDay);
     if (cachedServiceDay || !(firstEpochDay <= epochDay && epochDay <= lastEpochDay)) {
       return cachedServiceDay;
@@ -86,7 +86,7 @@ export function buildSchedule(timetables: readonly Timetable[]): Schedule {
     const toEpochDay = Math.min(lastEpochDay, Math.floor((toMs + MAX_UTC_OFFSET_MS) / DAY_MS));
     const serviceDays: ServiceDay[] = [];
     for (let epochDay = fromEpochDay; epochDay <= toEpochDay; epochDay += 1) {
-      const serviceDay = findServiceDayAt(epochDay);
+      const serviceDay = findServiceDayByEpochDay(epochDay);
       if (serviceDay && serviceDay.startMs <= toMs && serviceDay.endMs >= fromMs) {
         serviceDays.push(serviceDay);
       }
@@ -105,7 +105,7 @@ export function buildSchedule(timetables: readonly Timetable[]): Schedule {
     findLine: (lineId) => linesById.get(lineId),
     linesByRouteId,
     getCorridors: (stationId) => corridorsByStationId.get(stationId) ?? new Set(),
-    findServiceDay: (serviceDate) => findServiceDayAt(getEpochDay(serviceDate)),
+    findServiceDay: (serviceDate) => findServiceDayByEpochDay(getEpochDay(serviceDate)),
     listServiceDays,
   };
 }

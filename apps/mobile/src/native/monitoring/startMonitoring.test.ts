@@ -6,14 +6,17 @@ import { startMonitoring } from './startMonitoring';
 const mockEnvelopes = [];
 jest.mock('@sentry/react-native', () => {
   const sentry = jest.requireActual('@sentry/react-native');
-  const transport = () => ({
+  const createTransport = () => ({
     send: async (envelope) => {
       mockEnvelopes.push(envelope);
       return {};
     },
     flush: async () => true,
   });
-  return { ...sentry, init: jest.fn((options) => sentry.init({ ...options, transport })) };
+  return {
+    ...sentry,
+    init: jest.fn((options) => sentry.init({ ...options, transport: createTransport })),
+  };
 });
 
 const DSN = 'https://key@sentry.invalid/1';

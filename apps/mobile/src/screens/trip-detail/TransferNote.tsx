@@ -6,6 +6,7 @@ import { Row } from '../../components/base/Row';
 import { Text } from '../../components/base/Text';
 import { useDisplayContext } from '../../components/live/FreshnessProvider';
 import type { DisplayContext } from '../../presentation/DisplayContext';
+import { joinDetails } from '../../presentation/joinText';
 import { getMinutesBetween, getTimeDisplay } from '../../presentation/TimeDisplay';
 import { type Tone, TONE_COLOURS } from '../../theme/tones';
 
@@ -22,16 +23,17 @@ function describeTransfer(
   const hubName = context.network.getStationShortName(hubStop.stationId);
   const arrival = getTimeDisplay(journey.legs[0].stops[1], 'arrival', context);
   const departure = getTimeDisplay(hubStop, 'departure', context);
-  const wait = `${getMinutesBetween(arrival.expectedAt, departure.expectedAt)} min at ${hubName}`;
+  const waitMin = getMinutesBetween(arrival.expectedAt, departure.expectedAt);
+  const wait = waitMin > 0 && `${waitMin} min at ${hubName}`;
   const { mode } = context.network.getLine(onwardLeg.lineId);
 
   switch (journey.connectionStatus) {
     case null:
-      return { text: `Same ${mode} continues · ${wait}`, tone: 'neutral' };
+      return { text: joinDetails(`Same ${mode} continues`, wait), tone: 'neutral' };
     case 'ok':
-      return { text: `Change ${mode} · ${wait}`, tone: 'accent' };
+      return { text: joinDetails(`Change ${mode}`, wait), tone: 'accent' };
     case 'atRisk':
-      return { text: `Connection at risk · ${wait}`, tone: 'warning' };
+      return { text: joinDetails('Connection at risk', wait), tone: 'warning' };
     case 'missed':
       return { text: `Connection missed at ${hubName}`, tone: 'danger' };
   }

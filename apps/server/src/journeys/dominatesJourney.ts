@@ -10,7 +10,10 @@ type ComparableJourney = Pick<
  * Whether `journey` makes the two-leg `otherJourney` pointless: it leaves no earlier, arrives no
  * later and has no more connections. Of equals, a direct journey wins, else the lower id.
  */
-export function dominates(journey: ComparableJourney, otherJourney: ComparableJourney): boolean {
+export function dominatesJourney(
+  journey: ComparableJourney,
+  otherJourney: ComparableJourney,
+): boolean {
   const isNoWorse =
     journey.departureMs >= otherJourney.departureMs &&
     journey.arrivalMs <= otherJourney.arrivalMs &&
