@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { LIST_ROW_LAYOUT } from './ListRow';
@@ -24,10 +24,10 @@ export function StepperRow({
   stepMin,
   onChange,
 }: StepperRowProps): ReactNode {
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsRowStacked();
   const spokenValue = `${valueMin} minutes`;
   return (
-    <Box {...LIST_ROW_LAYOUT} flexWrap={isLargeText ? 'wrap' : 'nowrap'}>
+    <Box {...LIST_ROW_LAYOUT} flexWrap={isStacked ? 'wrap' : 'nowrap'}>
       <RowLabel label={label} description={description} />
       <Row backgroundColor="surfaceMuted" borderRadius="m">
         <IconButton

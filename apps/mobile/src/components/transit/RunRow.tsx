@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsRowStacked } from '../../hooks/useIsRowStacked';
 import { describeRun, type RunDisplay } from '../../presentation/RunDisplay';
 import { isServiceRemoved } from '../../presentation/StatusLabel';
 import { Box } from '../base/Box';
@@ -21,7 +21,7 @@ interface RunRowProps extends Omit<TouchableProps, 'children'> {
 
 /** Time, destination, status and platform. */
 export function RunRow({ runDisplay, hasStatusChip, ...props }: RunRowProps): ReactNode {
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsRowStacked();
   const { time, scheduledTime, line, branch, title, status, detail, platform } = runDisplay;
 
   const timeColumn = (
@@ -51,7 +51,7 @@ export function RunRow({ runDisplay, hasStatusChip, ...props }: RunRowProps): Re
 
   return (
     <ListRow aria-label={describeRun(runDisplay)} {...props}>
-      {isLargeText ? (
+      {isStacked ? (
         <Box flex={1} gap="xs">
           <Row justifyContent="space-between" flexWrap="wrap">
             {timeColumn}
